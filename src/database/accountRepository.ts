@@ -1,0 +1,6 @@
+import type { InverterAccount } from '@/types/account';
+
+import { createAppRepository } from './createRepository';
+
+export const accountRepository =
+  createAppRepository<InverterAccount>('account');

@@ -1,0 +1,6 @@
+import type { Entitlement } from '@/types/entitlement';
+
+import { createAppRepository } from './createRepository';
+
+export const entitlementRepository =
+  createAppRepository<Entitlement>('entitlement');

@@ -1,0 +1,5 @@
+import type { PlantProfile } from '@/types/plant';
+
+import { createPlantRepository } from './createRepository';
+
+export const profileRepository = createPlantRepository<PlantProfile>('profile');

@@ -1,0 +1,5 @@
+import type { Tariff } from '@/types/tariff';
+
+import { createPlantRepository } from './createRepository';
+
+export const tariffRepository = createPlantRepository<Tariff>('tariff');

@@ -1,0 +1,48 @@
+import { controlsRepository } from '@/database/controlsRepository';
+import {
+  isWriteApplied,
+  reconcileControls,
+} from '@/domain/control/reconcileControls';
+import { getPlantTarget } from '@/operations/plants/getPlantTarget';
+import { callCloud } from '@/operations/session/callCloud';
+import type { PlantControls } from '@/types/control';
+import type { Services } from '@/types/services';
+
+import { setActivityOutcome } from './recordActivity';
+
+/** Reads are serialised, so an older read never replaces a newer one. */
+export function refreshControls(
+  services: Services,
+  plantId: string,
+): Promise<PlantControls> {
+  const { cloud, database, clock } = services;
+  return services.runExclusive(`controls:${plantId}`, async () => {
+    const target = await getPlantTarget(services, plantId);
+    const state = await callCloud(services, session =>
+      cloud.readControls(session, target),
+    );
+    const stored = await controlsRepository.get(database, plantId);
+    for (const write of stored?.pendingWrites ?? []) {
+      if (isWriteApplied(write, state)) {
+        await setActivityOutcome(services, plantId, write, 'confirmed');
+      }
+    }
+    return controlsRepository.update(database, plantId, previous =>
+      reconcileControls(previous, state, clock.now()),
+    );
+  });
+}
+
+/** Changes stored controls. Throws unless `refreshControls` has stored them. */
+export function updateControls(
+  { database }: Services,
+  plantId: string,
+  transform: (controls: PlantControls) => PlantControls,
+): Promise<PlantControls> {
+  return controlsRepository.update(database, plantId, controls => {
+    if (!controls) {
+      throw new RangeError(`No controls are stored for plantId ${plantId}`);
+    }
+    return transform(controls);
+  });
+}

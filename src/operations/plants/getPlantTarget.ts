@@ -1,0 +1,36 @@
+import { getPlant } from '@/database/plantRepository';
+import { profileRepository } from '@/database/profileRepository';
+import { callCloud } from '@/operations/session/callCloud';
+import type { PlantTarget } from '@/types/inverterCloud';
+import type { PlantProfile } from '@/types/plant';
+import type { Services } from '@/types/services';
+import { AppError } from '@/utils/AppError';
+
+export async function refreshProfile(
+  services: Services,
+  plantId: string,
+): Promise<PlantProfile> {
+  const plant = await getPlant(services.database, plantId);
+  if (plant.inverterSerials.length === 0) {
+    throw new AppError('noInverters', `Plant ${plantId} has no inverters`);
+  }
+  const profile = await callCloud(services, session =>
+    services.cloud.readProfile(session, plant),
+  );
+  return profileRepository.set(services.database, plantId, profile);
+}
+
+/** Reads the profile from the cloud unless a stored one fits the plant. */
+export function getPlantTarget(
+  services: Services,
+  plantId: string,
+): Promise<PlantTarget> {
+  return services.runExclusive(`profile:${plantId}`, async () => {
+    const plant = await getPlant(services.database, plantId);
+    const profile = await profileRepository.get(services.database, plantId);
+    if (profile && plant.inverterSerials.includes(profile.controlledSerial)) {
+      return { plant, profile };
+    }
+    return { plant, profile: await refreshProfile(services, plantId) };
+  });
+}

@@ -35,7 +35,7 @@ export default defineConfig({
   webServer: serverUrl
     ? undefined
     : {
-        command: `npm run export:preview && npx expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npm run export:preview && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
         url: PREVIEW_URL,
         timeout: 600_000,
         env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },

@@ -18,3 +18,23 @@ export interface Rule {
   blocksSolar?: boolean;
   enabled: boolean;
 }
+
+export interface RuleIssue {
+  field: 'days' | 'start' | 'end' | 'action' | 'socAbove' | 'socBelow';
+  cause:
+    | 'required'
+    | 'noDays'
+    | 'notFiveMinuteStep'
+    | 'emptyWindow'
+    | 'outOfRange'
+    | 'impossibleSocRange';
+}
+
+/** Why a rule works only while the phone runs its checks. */
+export type PhoneDependency = 'specificDays' | 'socCondition' | 'blocksSolar';
+
+export interface RuleOverride {
+  /** The highest rule that overrides this one. */
+  byRuleId: string;
+  extent: 'whole' | 'partial';
+}

@@ -51,3 +51,29 @@ export interface SupplierAccount {
   apiKey: string;
   accountNumber: string;
 }
+
+export interface HalfHourPrice {
+  start: ClockTime;
+  importP: number;
+  exportP: number;
+}
+
+export interface BandFieldIssue {
+  cause: 'required' | 'notHalfHour' | 'outOfRange';
+  bandIndex: number;
+  field: 'start' | 'end' | 'importP' | 'exportP';
+}
+
+/** Equal `start` and `end` cover the whole day. */
+export interface BandCoverageIssue {
+  cause: 'gap' | 'overlap';
+  /** The bands that overlap, or those on either side of the gap. */
+  bandIndices: number[];
+  start: ClockTime;
+  end: ClockTime;
+}
+
+export type BandIssue =
+  | BandFieldIssue
+  | BandCoverageIssue
+  | { cause: 'noBands' | 'tooManyBands' | 'mixedTimeBasis' };

@@ -10,6 +10,8 @@ import common from './en/common.json';
 import dashboard from './en/dashboard.json';
 import errors from './en/errors.json';
 import input from './en/input.json';
+import licences from './en/licences.json';
+import notifications from './en/notifications.json';
 import plants from './en/plants.json';
 import pro from './en/pro.json';
 import reports from './en/reports.json';
@@ -28,6 +30,8 @@ const translation = {
   dashboard,
   errors,
   input,
+  licences,
+  notifications,
   plants,
   pro,
   reports,

@@ -1,0 +1,7 @@
+import { selectionAsync } from 'expo-haptics';
+
+import type { Haptics } from '@/types/adapters';
+
+export const haptics: Haptics = {
+  playSelection: () => void selectionAsync(),
+};

@@ -1,18 +1,26 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 
 import { RecoveryScreen } from './RecoveryScreen';
 
+interface RecoveryBoundaryProps {
+  onError?: () => void;
+  children: ReactNode;
+}
+
 /** Shows the recovery screen instead of children that throw. */
 export function RecoveryBoundary({
+  onError,
   children,
-}: {
-  children: ReactNode;
-}): ReactElement {
+}: RecoveryBoundaryProps): ReactElement {
   const { reset } = useQueryErrorResetBoundary();
   return (
-    <ErrorBoundary FallbackComponent={RecoveryScreen} onReset={reset}>
+    <ErrorBoundary
+      FallbackComponent={RecoveryScreen}
+      onError={onError}
+      onReset={reset}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import type { QueryFilters } from '@tanstack/react-query';
 import {
   focusManager,
   onlineManager,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
 import { useServices } from './useServices';

@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 
-import { initReactI18next } from 'react-i18next';
 import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
 import alerts from './en/alerts.json';

@@ -1,7 +1,7 @@
+import 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
 import moment from 'moment';
 import type { Moment } from 'moment-timezone';
-
-import 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import type {
   CalendarDate,

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { use } from 'react';
 import {
@@ -7,7 +8,6 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 
 import type { PullToRefresh } from '@/hooks/usePullToRefresh';
 import { createThemedStyles } from '@/theme/createThemedStyles';

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import { GUTTER, MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';

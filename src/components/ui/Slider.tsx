@@ -1,6 +1,6 @@
+import CommunitySlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import CommunitySlider from '@react-native-community/slider';
 
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';

@@ -1,8 +1,8 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NavigationAction } from '@react-navigation/native';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { ConfirmSheet } from './ConfirmSheet';
 

@@ -1,0 +1,5 @@
+declare module 'node-forge/lib/forge' {
+  import forge from 'node-forge';
+
+  export default forge;
+}

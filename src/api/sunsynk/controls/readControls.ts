@@ -1,0 +1,67 @@
+import type { ControlState, OverrideKind, WorkMode } from '@/types/control';
+import type { PlantTarget } from '@/types/inverterCloud';
+
+import type { SessionContext } from '../context';
+import { WORK_MODES } from '../settings/systemMode';
+import type { OpenInverter } from './openInverter';
+import { runWithInverter } from './openInverter';
+
+const WORK_MODE_NAMES: Record<number, WorkMode> = {
+  [WORK_MODES.sellingFirst]: 'sellingFirst',
+  [WORK_MODES.zeroExportToLoad]: 'zeroExportToLoad',
+  [WORK_MODES.limitedToHome]: 'limitedToHome',
+};
+
+const UNSUPPORTED_STATE: ControlState = {
+  access: 'unsupported',
+  slots: [],
+  overrides: { chargeOn: true, dischargeOn: true, exportOn: true },
+  missingBaselines: [],
+  limits: { minSoc: 0, ratedPowerW: 0, supportsSell: false },
+  mode: {
+    workMode: 'unknown',
+    isTimerOn: false,
+    isGridChargeEnabled: false,
+    isBatterySocControlled: false,
+  },
+};
+
+/** The cloud reveals a view-only account only by refusing a write. */
+function getControlState(inverter: OpenInverter): ControlState {
+  const { settings, history, chargeBaseline, ratedPowerW } = inverter;
+  const { ownerValues, blockedKinds, missingKinds } = history.observed;
+  const chargeOn = settings.chargeCurrentA !== 0;
+  const missingCharge: OverrideKind[] =
+    chargeOn || chargeBaseline ? [] : ['charge'];
+  return {
+    access: 'write',
+    slots: ownerValues.slots,
+    overrides: {
+      chargeOn,
+      dischargeOn: !blockedKinds.includes('discharge'),
+      exportOn: !blockedKinds.includes('export'),
+    },
+    missingBaselines: [...missingCharge, ...missingKinds],
+    limits: {
+      minSoc: settings.minSoc,
+      ratedPowerW,
+      supportsSell: settings.supportsSell,
+    },
+    mode: {
+      // The owner's mode: a table must also be safe once Export is on again.
+      workMode: WORK_MODE_NAMES[ownerValues.workMode] ?? 'unknown',
+      isTimerOn: ownerValues.isTimerOn,
+      isGridChargeEnabled: settings.isGridChargeEnabled,
+      isBatterySocControlled: settings.isBatterySocControlled,
+    },
+  };
+}
+
+export function readControls(
+  context: SessionContext,
+  target: PlantTarget,
+): Promise<ControlState> {
+  return runWithInverter(context, target, inverter =>
+    inverter ? getControlState(inverter) : UNSUPPORTED_STATE,
+  );
+}

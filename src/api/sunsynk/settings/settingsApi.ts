@@ -1,3 +1,4 @@
+import type { Schema } from 'yup';
 import { mixed } from 'yup';
 
 import { hasErrorCode } from '@/utils/AppError';
@@ -7,7 +8,7 @@ import type { Api } from '../http/createApi';
 /** An inverter's settings, each in the type that the cloud reported it in. */
 export type WireSettings = Record<string, unknown>;
 
-const settingsSchema = mixed(
+const settingsSchema: Schema<WireSettings> = mixed(
   (value): value is WireSettings =>
     typeof value === 'object' && !Array.isArray(value),
 ).required();

@@ -57,7 +57,7 @@ export interface PlanWindow extends TimeRange {
   reason: PlanReason;
   targetSoc: number;
   ruleId?: string;
-  /** The export price for `sell`, else the import price. */
+  /** The export price for `sell`, else the import price. Absent if it varies. */
   priceP?: number;
   /** Cost of the energy bought for `charge`; negative income for `sell`. */
   costP?: number;

@@ -41,6 +41,25 @@ export function listRuleBoundaries(windows: RuleWindow[]): number[] {
   ];
 }
 
+function containsTimeOfDay(
+  { startMinute, endMinute }: RuleWindow,
+  minuteOfDay: number,
+): boolean {
+  return startMinute < endMinute
+    ? minuteOfDay >= startMinute && minuteOfDay < endMinute
+    : minuteOfDay >= startMinute || minuteOfDay < endMinute;
+}
+
+/** Ignores the rules' days. */
+export function listRulesAtTimeOfDay(
+  windows: RuleWindow[],
+  minuteOfDay: number,
+): Rule[] {
+  return windows
+    .filter(window => containsTimeOfDay(window, minuteOfDay))
+    .map(({ rule }) => rule);
+}
+
 /**
  * Returns the rules whose window contains `minuteOfWeek`, which counts from
  * Monday 00:00. A window that crosses midnight belongs to the day of its start.
@@ -53,19 +72,12 @@ export function listRulesAt(
   const weekday = Math.floor(minuteOfWeek / MINUTES_PER_DAY) + 1;
   const previousWeekday = weekday === 1 ? ALL_DAYS.length : weekday - 1;
   return windows
-    .filter(({ rule, startMinute, endMinute }) => {
-      const crossesMidnight = endMinute < startMinute;
-      if (minuteOfDay >= startMinute) {
-        return (
-          (crossesMidnight || minuteOfDay < endMinute) &&
-          rule.days.includes(weekday)
-        );
-      }
-      return (
-        crossesMidnight &&
-        minuteOfDay < endMinute &&
-        rule.days.includes(previousWeekday)
-      );
-    })
+    .filter(
+      window =>
+        containsTimeOfDay(window, minuteOfDay) &&
+        window.rule.days.includes(
+          minuteOfDay >= window.startMinute ? weekday : previousWeekday,
+        ),
+    )
     .map(({ rule }) => rule);
 }

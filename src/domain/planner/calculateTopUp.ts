@@ -1,0 +1,134 @@
+import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
+import { sum } from '@/utils/math';
+
+import { MAX_SOC } from '../schedule/slots';
+import { toHalfHourIndex } from '../tariff/halfHours';
+import type { PeriodFactory } from './createPeriodFactory';
+import { getEndMinute, getNextOccurrence } from './dailyRange';
+import { createDirective, roundUpSoc } from './directives';
+import { simulateBattery } from './simulateBattery';
+import { splitTimeRange } from './splitTimeRange';
+import type { TypicalDay } from './typicalDay';
+import {
+  createSettingLookup,
+  listPeriodsFrom,
+  simulateRepeatedDay,
+} from './typicalDay';
+import type { DailyWindow, Period } from './types';
+
+interface TopUpInput {
+  targetSoc: number;
+  currentSoc: number;
+  batteryKwh: number;
+  surplusKwh: number;
+}
+
+export function getRequiredKwh({
+  targetSoc,
+  currentSoc,
+  batteryKwh,
+  surplusKwh,
+}: TopUpInput): number {
+  return Math.max(
+    0,
+    ((targetSoc - currentSoc) / MAX_SOC) * batteryKwh - surplusKwh,
+  );
+}
+
+/** Counts until the next peak band, or the next cheap one if there are two rates. */
+function getSurplusKwh(day: TypicalDay, window: DailyWindow): number {
+  const importPrices = new Set(day.periods.map(period => period.importP));
+  const boundaryP =
+    importPrices.size > 2 ? Math.max(...importPrices) : day.cheapestImportP;
+  const isBoundary = (period: Period): boolean => period.importP === boundaryP;
+  const periods = listPeriodsFrom(day, getEndMinute(window));
+  return sum(
+    periods
+      .slice(0, periods.findIndex(isBoundary))
+      .map(period => Math.max(0, period.solarKwh - period.loadKwh)),
+  );
+}
+
+/** With solar-aware charging, lowers each target to leave room for the surplus. */
+export function calculateTopUp(
+  day: TypicalDay,
+  chargeWindows: DailyWindow[],
+): DailyWindow[] {
+  const { limits, settings } = day.input;
+  if (!settings.isSolarAware) {
+    return chargeWindows;
+  }
+  return chargeWindows.map(window => {
+    const surplusKwh = getSurplusKwh(day, window);
+    const targetSoc = roundUpSoc(
+      settings.targetSoc - surplusKwh / day.battery.kwhPerSoc,
+    );
+    if (targetSoc >= settings.targetSoc) {
+      return window;
+    }
+    const directive = createDirective(
+      limits,
+      'charge',
+      'solarTopUp',
+      targetSoc,
+    );
+    return { ...window, directive };
+  });
+}
+
+/** Returns the current SOC for a window that is in progress. */
+function projectStartSoc(
+  day: TypicalDay,
+  windows: DailyWindow[],
+  window: DailyWindow,
+  createPeriod: PeriodFactory,
+): number {
+  const { now, timeZone, battery } = day.input;
+  const { start } = getNextOccurrence(window, toClockMinute(now, timeZone));
+  const range = { start: now, end: toTimestamp(start, timeZone) };
+  return simulateBattery(
+    day.battery,
+    splitTimeRange(range, timeZone).map(createPeriod),
+    createSettingLookup(day, windows),
+    battery.soc,
+  ).endSoc;
+}
+
+/**
+ * Turns grid charge off in each top-up that requires no energy. The SOC at its
+ * start is the lower of the next one's and a repeated day's, so a battery that
+ * happens to be full today does not leave the following nights without charge.
+ */
+export function omitCoveredTopUps(
+  day: TypicalDay,
+  windows: DailyWindow[],
+  createPeriod: PeriodFactory,
+): DailyWindow[] {
+  const { limits, settings, battery } = day.input;
+  const { socs } = simulateRepeatedDay(day, windows);
+  return windows.map(window => {
+    const { reason, setting } = window.directive;
+    if (reason !== 'solarTopUp') {
+      return window;
+    }
+    const requiredKwh = getRequiredKwh({
+      targetSoc: settings.targetSoc,
+      currentSoc: Math.min(
+        projectStartSoc(day, windows, window, createPeriod),
+        socs[toHalfHourIndex(window.startMinute)] ?? 0,
+      ),
+      batteryKwh: battery.capacityKwh,
+      surplusKwh: getSurplusKwh(day, window),
+    });
+    if (requiredKwh > 0) {
+      return window;
+    }
+    const directive = createDirective(
+      limits,
+      'selfUse',
+      'solarCoversCharge',
+      setting.targetSoc,
+    );
+    return { ...window, directive };
+  });
+}

@@ -1,0 +1,130 @@
+import { MAX_SOC } from '../schedule/slots';
+import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
+import {
+  createHalfHourRange,
+  getEndMinute,
+  listHalfHours,
+  wrapHalfHour,
+} from './dailyRange';
+import { createDirective, roundUpSoc, SELL_RESERVE_SOC } from './directives';
+import { EFFICIENCY, getDeliveredCostP } from './simulateBattery';
+import type { TypicalDay } from './typicalDay';
+import { listPeriodsFrom, selectCheapestWindows } from './typicalDay';
+import type { DailyRange, DailyWindow, Period } from './types';
+
+/** Six hours empty any home battery that is worth selling from. */
+const MAX_SALE_HALF_HOURS = 12;
+/** Per kWh. A thinner margin is lost to one evening of higher load. */
+const MIN_MARGIN_P = 1;
+
+export function canSellAt(day: TypicalDay, { exportP }: Period): boolean {
+  const { settings, limits } = day.input;
+  const { cheapestImportP } = day;
+  return (
+    settings.isSellEnabled &&
+    limits.supportsSell &&
+    exportP > cheapestImportP &&
+    exportP >= getDeliveredCostP(cheapestImportP) + MIN_MARGIN_P
+  );
+}
+
+/** Returns the reserve plus what the home would buy back above `exportP`. */
+function getSaleFloorSoc(
+  day: TypicalDay,
+  range: DailyRange,
+  exportP: number,
+  chargeHalfHours: Set<number>,
+): number {
+  const periods = listPeriodsFrom(day, getEndMinute(range));
+  const nextChargeIndex = periods.findIndex(({ halfHour }) =>
+    chargeHalfHours.has(halfHour),
+  );
+  const neededKwh = periods
+    .slice(0, nextChargeIndex)
+    .reduceRight((laterKwh, { loadKwh, solarKwh, importP }) => {
+      const deficitKwh = loadKwh - solarKwh;
+      if (deficitKwh < 0) {
+        return Math.max(0, laterKwh + deficitKwh * EFFICIENCY);
+      }
+      return importP > exportP ? laterKwh + deficitKwh / EFFICIENCY : laterKwh;
+    }, 0);
+  const reserveSoc = Math.max(SELL_RESERVE_SOC, day.selfUseSetting.targetSoc);
+  return roundUpSoc(reserveSoc + neededKwh / day.battery.kwhPerSoc);
+}
+
+/** Grows from `seed` towards the better price, and backwards on a tie. */
+function listSaleRanges(
+  seed: Period,
+  pricesByHalfHour: Map<number, number>,
+): DailyRange[] {
+  const getExportP = (index: number): number =>
+    pricesByHalfHour.get(wrapHalfHour(index)) ?? -Infinity;
+  let firstIndex = seed.halfHour;
+  let lastIndex = seed.halfHour;
+  const ranges = [createHalfHourRange(firstIndex, lastIndex)];
+  while (ranges.length < MAX_SALE_HALF_HOURS) {
+    const earlierP = getExportP(firstIndex - 1);
+    const laterP = getExportP(lastIndex + 1);
+    if (Math.max(earlierP, laterP) === -Infinity) {
+      break;
+    }
+    if (earlierP >= laterP) {
+      firstIndex--;
+    } else {
+      lastIndex++;
+    }
+    ranges.push(createHalfHourRange(firstIndex, lastIndex));
+  }
+  return ranges;
+}
+
+/**
+ * Adds the most profitable sale, if any, to `chargeWindows`. It ends with the
+ * peak export band, or else where the cheap band starts: once the battery is at
+ * the sale's floor the home runs on the grid, so that time must be short.
+ */
+export function selectSellWindows(
+  day: TypicalDay,
+  chargeWindows: DailyWindow[],
+): DailyWindow[] {
+  const chargeHalfHours = new Set(chargeWindows.flatMap(listHalfHours));
+  const freePeriods = listPeriodsFrom(
+    day,
+    day.cheapestRanges[0].startMinute,
+  ).filter(({ halfHour }) => !chargeHalfHours.has(halfHour));
+  const salePeriods = freePeriods.filter(period => canSellAt(day, period));
+  if (salePeriods.length === 0 || freePeriods.length === HALF_HOURS_PER_DAY) {
+    return chargeWindows;
+  }
+  const seed = salePeriods.reduce((best, period) =>
+    period.exportP >= best.exportP ? period : best,
+  );
+  const reason = freePeriods.some(({ exportP }) => exportP < seed.exportP)
+    ? 'peakExport'
+    : 'sellBeforeCheap';
+  const pricesByHalfHour = new Map(
+    salePeriods.map(({ halfHour, exportP }) => [halfHour, exportP]),
+  );
+
+  const candidates = listSaleRanges(seed, pricesByHalfHour).flatMap(range => {
+    const lowestExportP = Math.min(
+      ...listHalfHours(range).map(index => pricesByHalfHour.get(index) ?? 0),
+    );
+    const floorSoc = getSaleFloorSoc(
+      day,
+      range,
+      lowestExportP,
+      chargeHalfHours,
+    );
+    const directive = createDirective(
+      day.input.limits,
+      'sell',
+      reason,
+      floorSoc,
+    );
+    return floorSoc < MAX_SOC
+      ? [[...chargeWindows, { ...range, directive }]]
+      : [];
+  });
+  return selectCheapestWindows(day, chargeWindows, candidates);
+}

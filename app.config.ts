@@ -111,7 +111,10 @@ const config: ExpoConfig = {
             name: 'PlantWidget',
             displayName: widgetText.name,
             description: widgetText.description,
-            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+            ios: {
+              supportedFamilies: ['systemSmall', 'systemMedium'],
+              contentMarginsDisabled: true,
+            },
           },
         ],
       },

@@ -1,0 +1,21 @@
+import { Linking } from 'react-native';
+
+import { parseWidgetUrl } from '@/domain/widget/widgetUrl';
+import type { Unsubscribe } from '@/types/adapters';
+
+export function subscribeToWidgetTaps(
+  listener: (plantId: string) => void,
+): Unsubscribe {
+  function reportUrl(url: string | null): void {
+    const plantId = url && parseWidgetUrl(url);
+    if (plantId) {
+      listener(plantId);
+    }
+  }
+
+  void Linking.getInitialURL().then(reportUrl);
+  const subscription = Linking.addEventListener('url', ({ url }) =>
+    reportUrl(url),
+  );
+  return () => subscription.remove();
+}

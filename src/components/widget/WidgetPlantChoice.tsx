@@ -33,9 +33,7 @@ export function WidgetPlantChoice(): ReactElement {
             icon="home-lightning-bolt"
             iconColor="solar"
             title={name}
-            description={
-              hasInverters ? undefined : t('common.noInverters.title')
-            }
+            description={hasInverters ? undefined : t('errors.noInverters')}
             isDisabled={!hasInverters}
             isSelected={id === widgetPlantId}
             onPress={() => updatePreferences({ widgetPlantId: id })}

@@ -41,7 +41,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/dist/',
     '**/.expo/',
-    '{,dev/,dev/device/}{android,ios}/',
+    '{,dev/}{android,ios}/',
     'coverage/',
     'playwright-report/',
     'test-results/',

@@ -30,6 +30,10 @@ export function isWriteApplied(
     : isOverrideOn(state.overrides, write.change.kind) === write.change.isOn;
 }
 
+export function isWriteLost(write: PendingWrite, now: Timestamp): boolean {
+  return now - write.sentAt >= PENDING_WRITE_LIFETIME_MS;
+}
+
 function findBlock(
   kind: OverrideKind,
   appliedWrites: PendingWrite[],
@@ -43,6 +47,19 @@ function findBlock(
       since: write.sentAt,
     }
   );
+}
+
+/**
+ * A block keeps its origin, except that the owner takes over a rule's block.
+ * The reverse would let the rule release what the owner turned off.
+ */
+function mergeBlocks(
+  previous: OverrideBlock | undefined,
+  written: OverrideBlock | undefined,
+): OverrideBlock | undefined {
+  const isTakenOver =
+    previous?.source === 'rule' && written?.source === 'owner';
+  return isTakenOver ? written : (previous ?? written);
 }
 
 function findConfirmedSchedule(
@@ -73,8 +90,11 @@ export function reconcileControls(
   const blocks: OverrideBlocks = {};
   for (const kind of OVERRIDE_KINDS) {
     if (!isOverrideOn(state.overrides, kind)) {
-      blocks[kind] = findBlock(kind, appliedWrites) ??
-        previous?.blocks[kind] ?? { source: 'external', since: now };
+      const written = findBlock(kind, appliedWrites);
+      blocks[kind] = mergeBlocks(previous?.blocks[kind], written) ?? {
+        source: 'external',
+        since: now,
+      };
     }
   }
 
@@ -83,9 +103,7 @@ export function reconcileControls(
     updatedAt: now,
     blocks,
     pendingWrites: pendingWrites.filter(
-      write =>
-        !appliedWrites.includes(write) &&
-        now - write.sentAt < PENDING_WRITE_LIFETIME_MS,
+      write => !appliedWrites.includes(write) && !isWriteLost(write, now),
     ),
     confirmedSchedule:
       findConfirmedSchedule(appliedWrites, now) ?? previous?.confirmedSchedule,

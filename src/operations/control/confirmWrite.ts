@@ -21,9 +21,12 @@ export async function confirmWrite(
   write: PendingWrite,
 ): Promise<void> {
   const timeoutMs = services.cloud.confirmationTimeoutMs;
+  const deadline = services.clock.now() + timeoutMs;
   let readError: unknown;
   for (const weight of POLL_DELAY_WEIGHTS) {
     await sleep((timeoutMs * weight) / TOTAL_WEIGHT);
+    // Slow reads, or a suspended app, reach the deadline in fewer polls.
+    const isLastRead = services.clock.now() >= deadline;
     try {
       const { state } = await refreshControls(services, plantId);
       if (isWriteApplied(write, state)) {
@@ -31,10 +34,14 @@ export async function confirmWrite(
       }
       readError = undefined;
     } catch (error) {
-      readError = error;
+      // The plant's records may be gone, if the owner unlinked the account.
       if (hasErrorCode(error, 'sessionExpired')) {
-        break;
+        throw error;
       }
+      readError = error;
+    }
+    if (isLastRead) {
+      break;
     }
   }
   await setActivityOutcome(services, plantId, write, 'unconfirmed');

@@ -15,6 +15,7 @@ export async function addActivityEntry(
   ]);
 }
 
+/** `confirmed` is final: a concurrent read may have seen the write. */
 export async function setActivityOutcome(
   { database }: Services,
   plantId: string,
@@ -23,7 +24,9 @@ export async function setActivityOutcome(
 ): Promise<void> {
   await activityRepository.update(database, plantId, (entries = []) =>
     entries.map(entry =>
-      entry.id === write.id ? { ...entry, outcome } : entry,
+      entry.id === write.id && entry.outcome !== 'confirmed'
+        ? { ...entry, outcome }
+        : entry,
     ),
   );
 }

@@ -1,6 +1,7 @@
 import { controlsRepository } from '@/database/controlsRepository';
 import {
   isWriteApplied,
+  isWriteLost,
   reconcileControls,
 } from '@/domain/control/reconcileControls';
 import { getPlantTarget } from '@/operations/plants/getPlantTarget';
@@ -21,14 +22,18 @@ export function refreshControls(
     const state = await callCloud(services, session =>
       cloud.readControls(session, target),
     );
+    const now = clock.now();
     const stored = await controlsRepository.get(database, plantId);
+    // The log goes first: a process that ends here repeats it at the next read.
     for (const write of stored?.pendingWrites ?? []) {
       if (isWriteApplied(write, state)) {
         await setActivityOutcome(services, plantId, write, 'confirmed');
+      } else if (isWriteLost(write, now)) {
+        await setActivityOutcome(services, plantId, write, 'unconfirmed');
       }
     }
     return controlsRepository.update(database, plantId, previous =>
-      reconcileControls(previous, state, clock.now()),
+      reconcileControls(previous, state, now),
     );
   });
 }

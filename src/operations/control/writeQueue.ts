@@ -1,7 +1,5 @@
-import {
-  isWriteApplied,
-  reconcileControls,
-} from '@/domain/control/reconcileControls';
+import { isWriteNeeded } from '@/domain/control/isWriteNeeded';
+import { reconcileControls } from '@/domain/control/reconcileControls';
 import { getPlantTarget } from '@/operations/plants/getPlantTarget';
 import { callCloud } from '@/operations/session/callCloud';
 import type {
@@ -28,6 +26,10 @@ function isRefusal(error: unknown): boolean {
     'notPermitted',
     'baselineRequired',
     'timerOff',
+    'invalidSchedule',
+    'rateLimited',
+    'sessionExpired',
+    'secureStorageLocked',
   );
 }
 
@@ -50,13 +52,18 @@ async function postWrite(
         pendingWrites: controls.pendingWrites.filter(
           ({ id }) => id !== write.id,
         ),
-        isWriteDenied: hasErrorCode(error, 'notPermitted'),
+        isWriteDenied:
+          controls.isWriteDenied || hasErrorCode(error, 'notPermitted'),
       }));
     }
     const outcome = isRefusal(error) ? 'refused' : 'unconfirmed';
     await setActivityOutcome(services, plantId, write, outcome);
     throw error;
   }
+  await updateControls(services, plantId, controls => ({
+    ...controls,
+    isWriteDenied: false,
+  }));
 }
 
 async function sendWrite(
@@ -66,15 +73,21 @@ async function sendWrite(
 ): Promise<void> {
   const now = services.clock.now();
   const write: PendingWrite = { ...request, id: createId(), sentAt: now };
-  // A write that changes nothing is reconciled at once, which records its source.
-  const { state } = await updateControls(services, plantId, controls =>
-    reconcileControls(
-      { ...controls, pendingWrites: [...controls.pendingWrites, write] },
-      controls.state,
-      now,
-    ),
+  const { pendingWrites } = await updateControls(
+    services,
+    plantId,
+    controls => {
+      const next = {
+        ...controls,
+        pendingWrites: [...controls.pendingWrites, write],
+      };
+      // A write that changes nothing is settled at once, which records its source.
+      return isWriteNeeded(write, controls)
+        ? next
+        : reconcileControls(next, controls.state, now);
+    },
   );
-  if (isWriteApplied(write, state)) {
+  if (!pendingWrites.includes(write)) {
     return;
   }
   await addActivityEntry(services, plantId, write);

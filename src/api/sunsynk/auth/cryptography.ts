@@ -1,9 +1,9 @@
-import forge from 'node-forge/lib/forge';
-
 import 'node-forge/lib/asn1';
 import 'node-forge/lib/md5';
 import 'node-forge/lib/rsa';
 import 'node-forge/lib/util';
+
+import forge from 'node-forge/lib/forge';
 
 import { AppError } from '@/utils/AppError';
 

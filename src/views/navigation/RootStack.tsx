@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { use } from 'react';
 
 import { accountRepository } from '@/database/accountRepository';
-import { useActivePlant } from '@/hooks/useActivePlant';
+import { ActivePlantContext } from '@/hooks/usePlant';
 import { usePlants } from '@/hooks/usePlants';
 import { useAppRecord } from '@/hooks/useRecord';
 import type { StackParamList } from '@/types/navigation';
@@ -30,7 +31,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function RootStack(): ReactElement | null {
   const account = useAppRecord(accountRepository);
   const plants = usePlants();
-  const plant = useActivePlant();
+  const plant = use(ActivePlantContext);
   if (account === undefined || plants === undefined) {
     return null;
   }

@@ -1,12 +1,11 @@
-import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
-import { PLANT_IDS } from '@dev/fakes/cloud/plants';
-import { TEST_LOGIN } from '@dev/testLogins';
-
 import type { AppServices } from '@/createServices';
 import { entitlementRepository } from '@/database/entitlementRepository';
 import { linkAccount } from '@/operations/session/linkAccount';
 import { updatePreferences } from '@/slices/preferences';
 import type { Credentials } from '@/types/account';
+import { PLANT_IDS } from '@dev/fakes/cloud/plants';
+import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
+import { TEST_LOGIN } from '@dev/testLogins';
 
 /** The state in which a test finds the app. */
 export interface Scenario {

@@ -1,10 +1,9 @@
-import { TEST_SUPPLIER_ACCOUNT } from '@dev/testLogins';
-
 import { bundledTariffFeed } from '@/adapters/bundledTariffFeed';
 import type { SupplierAccountFeed, TariffFeed } from '@/types/adapters';
 import type { Band, DispatchSlot, SupplierAccount } from '@/types/tariff';
 import type { TimeRange } from '@/types/time';
 import { AppError } from '@/utils/AppError';
+import { TEST_SUPPLIER_ACCOUNT } from '@dev/testLogins';
 
 import type { FakeStore } from './createFakeStore';
 import { createFakeStore, waitForState } from './createFakeStore';

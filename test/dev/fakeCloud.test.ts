@@ -1,5 +1,3 @@
-import { PLANT_IDS } from '@dev/fakes/cloud/plants';
-
 import { getPlant } from '@/database/plantRepository';
 import { setOverride } from '@/operations/control/setOverride';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
@@ -7,6 +5,7 @@ import { callCloud } from '@/operations/session/callCloud';
 import type { Services } from '@/types/services';
 import { HOUR_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
+import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import { PLANT_ID } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';

@@ -1,9 +1,8 @@
-import { DEFAULT_SCENARIO_TIME } from '@dev/applyScenario';
-import { createFakePlant, PLANT_IDS } from '@dev/fakes/cloud/plants';
-
 import type { ControlState } from '@/types/control';
 import type { InverterReading, LiveReading } from '@/types/reading';
 import type { ScheduleLimits, ScheduleSlot } from '@/types/schedule';
+import { DEFAULT_SCENARIO_TIME } from '@dev/applyScenario';
+import { createFakePlant, PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 export const NOW = Date.parse(DEFAULT_SCENARIO_TIME);
 export const PLANT_ID = PLANT_IDS.single;

@@ -1,14 +1,13 @@
-import type { Scenario } from '@dev/applyScenario';
-import { applyScenario } from '@dev/applyScenario';
-import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
-import { createFakeAdapters } from '@dev/fakes/createFakeAdapters';
-
 import type { AppServices } from '@/createServices';
 import { createServices } from '@/createServices';
 import { openDatabase } from '@/database/openDatabase';
 import { updatePreferences } from '@/slices/preferences';
 import type { Adapters } from '@/types/adapters';
 import type { Database } from '@/types/database';
+import type { Scenario } from '@dev/applyScenario';
+import { applyScenario } from '@dev/applyScenario';
+import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
+import { createFakeAdapters } from '@dev/fakes/createFakeAdapters';
 
 import { createSqlConnection } from './createSqlConnection';
 

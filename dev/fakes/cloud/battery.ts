@@ -65,7 +65,7 @@ export function simulateFlow(
 ): PowerFlow {
   const middle = level.at + stepMs / 2;
   const solarW = getSolarW(plant, middle);
-  const loadW = getLoadW(plant, middle);
+  const loadW = getLoadW(plant, middle) + plant.extraLoadW;
   const batteryW = getBatteryW(plant, level, solarW - loadW, stepMs);
   const pvW = plant.overrides.exportOn
     ? solarW

@@ -77,3 +77,10 @@ export function createInitialCloudState(): FakeCloudState {
     refreshTokenVersion: 1,
   };
 }
+
+/** Slow enough to show each waiting state, and quick enough to demonstrate. */
+export const REALISTIC_TIMING = {
+  latencyMs: 200,
+  writeDelayMs: 0,
+  confirmationTimeoutMs: 4500,
+};

@@ -57,7 +57,7 @@ function toPastPlant(plant: FakePlant): FakePlant {
   const { overrides, mode } = createFakePlant();
   const { ratedPowerW, supportsSell } = plant.limits;
   const slots = createUsualSlots(ratedPowerW, supportsSell);
-  return { ...plant, overrides, mode, slots };
+  return { ...plant, overrides, mode, slots, extraLoadW: 0 };
 }
 
 function hasHistory(

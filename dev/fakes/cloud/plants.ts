@@ -39,6 +39,8 @@ export interface FakePlant extends Omit<ControlState, 'access'> {
   location: PlantLocation;
   chargePowerW: number;
   dailyLoadKwh: number;
+  /** A constant load on top of the usual one. */
+  extraLoadW: number;
   /** Replaces the true details in the profile: `{}` reports none. */
   reportedDetails?: PlantDetails;
   /** Replaces the simulated values of the whole plant. */
@@ -95,6 +97,7 @@ export function createFakePlant(overrides: Partial<FakePlant> = {}): FakePlant {
     location: { lat: 51.75, lon: -1.26, arrayKwp: 5.6 },
     chargePowerW: 2500,
     dailyLoadKwh: 11,
+    extraLoadW: 0,
     limits,
     slots: createUsualSlots(limits.ratedPowerW, limits.supportsSell),
     overrides: { chargeOn: true, dischargeOn: true, exportOn: true },

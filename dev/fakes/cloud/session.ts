@@ -1,9 +1,8 @@
-import { TEST_LOGIN, VIEW_ONLY_LOGIN } from '@dev/testLogins';
-
 import type { CloudSession, Credentials, Tokens } from '@/types/account';
 import type { Timestamp } from '@/types/time';
 import { AppError } from '@/utils/AppError';
 import { DAY_MS, sleep } from '@/utils/duration';
+import { TEST_LOGIN, VIEW_ONLY_LOGIN } from '@dev/testLogins';
 
 import { waitForState } from '../createFakeStore';
 import type {

@@ -1,0 +1,31 @@
+import type { AppServices } from '@/createServices';
+import {
+  createAppRepository,
+  createPlantRepository,
+} from '@/database/createRepository';
+import { refreshControls } from '@/operations/control/refreshControls';
+import { setOverride } from '@/operations/control/setOverride';
+import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
+import { applyScenario } from '@dev/applyScenario';
+import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
+
+/** What a browser test can call inside the page to set up a state. */
+export const operations = {
+  applyScenario,
+  createAppRepository,
+  createPlantRepository,
+  refreshControls,
+  refreshSnapshot,
+  setOverride,
+};
+
+export interface TestHandle {
+  services: AppServices;
+  fakes: FakeAdapters;
+  operations: typeof operations;
+}
+
+declare global {
+  /** Defined by a browser test. The first screen waits for its promise. */
+  var onSunslotStart: ((handle: TestHandle) => Promise<void>) | undefined;
+}

@@ -1,0 +1,76 @@
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/App';
+import { EmptyAdSlot } from '@dev/fakes/EmptyAdSlot';
+
+import type { TestContext, TestServicesOptions } from './createTestServices';
+import { createTestServices } from './createTestServices';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+// The first render of a screen loads its modules, which can take seconds.
+configure({ asyncUtilTimeout: 15_000 });
+
+interface RenderAppOptions extends TestServicesOptions {
+  /** The bottom tab to open. */
+  tab?: string;
+  /** Runs after the scenario is applied, and before the app is rendered. */
+  prepare?: (context: TestContext) => unknown;
+}
+
+export interface RenderedApp extends TestContext {
+  /** Unmounts the app, and renders it again as a new process. */
+  restartApp(tab?: string): Promise<RenderedApp>;
+}
+
+export async function openTab(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+async function mountApp(
+  context: TestContext,
+  tab?: string,
+): Promise<RenderedApp> {
+  const onReady = jest.fn();
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App
+        servicesPromise={Promise.resolve(context.services)}
+        AdSlot={EmptyAdSlot}
+        SystemBars={() => null}
+        onReady={onReady}
+      />
+    </SafeAreaProvider>,
+  );
+  await waitFor(() => expect(onReady).toHaveBeenCalled());
+  if (tab) {
+    await openTab(tab);
+  }
+  return {
+    ...context,
+    restartApp: async nextTab => {
+      screen.unmount();
+      return mountApp(await context.restart(), nextTab);
+    },
+  };
+}
+
+export async function renderApp({
+  tab,
+  prepare,
+  ...options
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  const context = await createTestServices(options);
+  await prepare?.(context);
+  return mountApp(context, tab);
+}

@@ -8,3 +8,6 @@ export interface Entitlement {
 
 export type ProFeature =
   'automation' | 'tariff' | 'rules' | 'alerts' | 'reports' | 'noAds';
+
+/** A feature with screens of its own, which the upgrade sheet can lead with. */
+export type GatedFeature = Exclude<ProFeature, 'noAds'>;

@@ -1,0 +1,24 @@
+import { accountRepository } from '@/database/accountRepository';
+import { listPlants } from '@/database/plantRepository';
+import type { NotificationTarget } from '@/types/notification';
+import type { Services } from '@/types/services';
+
+/**
+ * Fills in the active plant where `target` names none. Resolves to undefined
+ * when the session has ended or the plant cannot be opened.
+ */
+export async function resolveTapTarget(
+  services: Services,
+  target: NotificationTarget,
+): Promise<Required<NotificationTarget> | undefined> {
+  const account = await accountRepository.get(services.database);
+  if (!account || account.isSessionExpired) {
+    return undefined;
+  }
+  const plantId = target.plantId ?? services.getPreferences().activePlantId;
+  const plants = await listPlants(services.database);
+  const plant = plants.find(
+    ({ id, inverterSerials }) => id === plantId && inverterSerials.length > 0,
+  );
+  return plant && { plantId: plant.id, screen: target.screen };
+}

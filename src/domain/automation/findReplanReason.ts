@@ -1,0 +1,118 @@
+import isEqual from 'fast-deep-equal';
+
+import type { AutomationState, PlanBasis } from '@/types/automation';
+import type { WriteReason } from '@/types/control';
+import type { PlanInput, PlanProposal } from '@/types/plan';
+import type { ScheduleSlot } from '@/types/schedule';
+import type { Timestamp } from '@/types/time';
+import { HOUR_MS } from '@/utils/duration';
+import { toPlantMoment } from '@/utils/plantTime';
+
+import { createPlan } from '../planner/createPlan';
+
+const DAILY_PLAN_HOUR = 16;
+
+/** Each attempt may write to the inverter's flash memory, which wears. */
+const MAX_PROMPT_ATTEMPT_COUNT = 3;
+const RETRY_BACK_OFF_MS = 6 * HOUR_MS;
+
+const REASONS_BY_FIELD: [keyof PlanBasis, WriteReason][] = [
+  ['isActive', 'automationOn'],
+  ['bands', 'ratesChanged'],
+  ['rules', 'rulesChanged'],
+  ['metRuleIds', 'ruleWindow'],
+  ['configuration', 'settingsChanged'],
+];
+
+/** A plan made from current inputs, which may replace the stored one. */
+export interface Candidate {
+  input: PlanInput;
+  basis: PlanBasis;
+  proposal: PlanProposal;
+  inverterSlots: ScheduleSlot[];
+}
+
+function getLatestDailyPlanTime({ now, timeZone }: PlanInput): Timestamp {
+  const time = toPlantMoment(now, timeZone).hour(DAILY_PLAN_HOUR);
+  time.startOf('hour');
+  return (time.valueOf() > now ? time.subtract(1, 'day') : time).valueOf();
+}
+
+/** False for slots that change nothing, such as those inside a cheap band. */
+function isChangedByDispatchSlots(
+  { dispatchSlots }: PlanBasis,
+  { input, proposal }: Candidate,
+): boolean {
+  return (
+    !isEqual(dispatchSlots, input.dispatchSlots) &&
+    !isEqual(createPlan({ ...input, dispatchSlots }).slots, proposal.slots)
+  );
+}
+
+function isRetryDue(
+  { writeFailure }: AutomationState,
+  now: Timestamp,
+): boolean {
+  return (
+    !writeFailure ||
+    writeFailure.count < MAX_PROMPT_ATTEMPT_COUNT ||
+    now - writeFailure.at >= RETRY_BACK_OFF_MS
+  );
+}
+
+/** Returns why the stored plan is wrong or is not on the inverter. */
+function findUrgentReason(
+  state: AutomationState,
+  candidate: Candidate,
+): WriteReason | undefined {
+  const { plan, basis } = state;
+  if (!plan || !basis) {
+    return 'automationOn';
+  }
+  // The stored basis has been through JSON, which drops undefined values.
+  const [, changeReason] =
+    REASONS_BY_FIELD.find(
+      ([field]) =>
+        JSON.stringify(basis[field]) !== JSON.stringify(candidate.basis[field]),
+    ) ?? [];
+  if (changeReason) {
+    return changeReason;
+  }
+  if (isChangedByDispatchSlots(basis, candidate)) {
+    return 'bumpSlotsChanged';
+  }
+  if (plan.validUntil !== candidate.proposal.validUntil) {
+    return 'planExpiring';
+  }
+  const isMissing =
+    basis.isActive && !isEqual(plan.slots, candidate.inverterSlots);
+  return isMissing && isRetryDue(state, candidate.input.now)
+    ? 'retry'
+    : undefined;
+}
+
+/**
+ * Returns undefined when the stored plan stands. A plan that differs only
+ * because the SOC has moved waits for 16:00, so that checks cause few writes.
+ * While a source fails, only an urgent reason replaces the stored plan.
+ */
+export function findReplanReason(
+  state: AutomationState,
+  candidate: Candidate,
+  requestedReason?: WriteReason,
+): WriteReason | undefined {
+  if (requestedReason && requestedReason !== 'dailyPlan') {
+    return requestedReason;
+  }
+  const urgentReason = findUrgentReason(state, candidate);
+  if (urgentReason || state.sourceFailures.length > 0) {
+    return urgentReason;
+  }
+  const { input, basis, proposal, inverterSlots } = candidate;
+  const needsNoWrite =
+    !basis.isActive || isEqual(proposal.slots, inverterSlots);
+  const isDue =
+    requestedReason === 'dailyPlan' ||
+    (state.plan?.createdAt ?? 0) < getLatestDailyPlanTime(input);
+  return needsNoWrite || isDue ? 'dailyPlan' : undefined;
+}

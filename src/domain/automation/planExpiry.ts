@@ -1,0 +1,44 @@
+import type { PlanExpiry } from '@/types/automation';
+import type { PlanProposal } from '@/types/plan';
+import type { Timestamp } from '@/types/time';
+import { HOUR_MS } from '@/utils/duration';
+import { toPlantMoment } from '@/utils/plantTime';
+
+const REMINDER_LEAD_MS = 2 * HOUR_MS;
+const FIRST_REMINDER_HOUR = 8;
+const LAST_REMINDER_HOUR = 21;
+
+export function getPlanExpiry({
+  validUntil,
+  expiryCause,
+}: PlanProposal): PlanExpiry | undefined {
+  return validUntil === undefined || !expiryCause
+    ? undefined
+    : { at: validUntil, cause: expiryCause };
+}
+
+/** Moves a time in the night back to the evening before it. */
+function avoidNight(at: Timestamp, timeZone: string): Timestamp {
+  const time = toPlantMoment(at, timeZone);
+  if (time.hour() < FIRST_REMINDER_HOUR) {
+    time.subtract(1, 'day');
+  } else if (time.hour() < LAST_REMINDER_HOUR) {
+    return at;
+  }
+  return time.hour(LAST_REMINDER_HOUR).startOf('hour').valueOf();
+}
+
+/** Returns a time after `now` at which opening the app corrects the table. */
+export function getReminderTime(
+  { at, cause }: PlanExpiry,
+  now: Timestamp,
+  timeZone: string,
+): Timestamp {
+  // An export block cannot be released before its rule ends.
+  if (cause === 'solarExportBlock') {
+    return at;
+  }
+  const leadTime = at - REMINDER_LEAD_MS;
+  const times = [avoidNight(leadTime, timeZone), leadTime];
+  return times.find(time => time > now) ?? at;
+}

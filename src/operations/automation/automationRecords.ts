@@ -1,0 +1,112 @@
+import {
+  automationSettingsRepository,
+  DEFAULT_AUTOMATION_SETTINGS,
+} from '@/database/automationSettingsRepository';
+import {
+  automationStateRepository,
+  INITIAL_AUTOMATION_STATE,
+} from '@/database/automationStateRepository';
+import { controlsRepository } from '@/database/controlsRepository';
+import { correctionRepository } from '@/database/correctionRepository';
+import type { PlantRepository } from '@/database/createRepository';
+import { dispatchSlotRepository } from '@/database/dispatchSlotRepository';
+import { manualScheduleRepository } from '@/database/manualScheduleRepository';
+import {
+  INITIAL_OWNERSHIP,
+  ownershipRepository,
+} from '@/database/ownershipRepository';
+import { getPlant, PLANT_RECORD_TYPE } from '@/database/plantRepository';
+import { profileRepository } from '@/database/profileRepository';
+import { ruleRepository } from '@/database/ruleRepository';
+import { snapshotRepository } from '@/database/snapshotRepository';
+import { tariffRepository } from '@/database/tariffRepository';
+import { getPlantDetails } from '@/operations/plants/getPlantDetails';
+import type {
+  AutomationRecords,
+  AutomationSettings,
+  AutomationState,
+  Ownership,
+} from '@/types/automation';
+import type { Services } from '@/types/services';
+
+/** The types that `readAutomationRecords` reads. */
+export const AUTOMATION_RECORD_TYPES = [
+  PLANT_RECORD_TYPE,
+  ...[
+    automationSettingsRepository,
+    automationStateRepository,
+    controlsRepository,
+    correctionRepository,
+    dispatchSlotRepository,
+    manualScheduleRepository,
+    ownershipRepository,
+    profileRepository,
+    ruleRepository,
+    snapshotRepository,
+    tariffRepository,
+  ].map(repository => repository.recordType),
+];
+
+export async function readAutomationRecords(
+  { database }: Services,
+  plantId: string,
+): Promise<AutomationRecords> {
+  const read = <Value>(
+    repository: PlantRepository<Value>,
+  ): Promise<Value | undefined> => repository.get(database, plantId);
+  return {
+    plant: await getPlant(database, plantId),
+    settings:
+      (await read(automationSettingsRepository)) ?? DEFAULT_AUTOMATION_SETTINGS,
+    state: (await read(automationStateRepository)) ?? INITIAL_AUTOMATION_STATE,
+    ownership: (await read(ownershipRepository)) ?? INITIAL_OWNERSHIP,
+    profile: await read(profileRepository),
+    details: await getPlantDetails(database, plantId),
+    rules: (await read(ruleRepository)) ?? [],
+    dispatchSlots: (await read(dispatchSlotRepository)) ?? [],
+    tariff: await read(tariffRepository),
+    snapshot: await read(snapshotRepository),
+    controls: await read(controlsRepository),
+    manualSchedule: await read(manualScheduleRepository),
+  };
+}
+
+export function patchSettings(
+  { database }: Services,
+  plantId: string,
+  { choices, ...patch }: Partial<AutomationSettings>,
+): Promise<AutomationSettings> {
+  return automationSettingsRepository.update(
+    database,
+    plantId,
+    (settings = DEFAULT_AUTOMATION_SETTINGS) => ({
+      ...settings,
+      ...patch,
+      choices: { ...settings.choices, ...choices },
+    }),
+  );
+}
+
+export function patchState(
+  { database }: Services,
+  plantId: string,
+  patch: Partial<AutomationState>,
+): Promise<AutomationState> {
+  return automationStateRepository.update(
+    database,
+    plantId,
+    (state = INITIAL_AUTOMATION_STATE) => ({ ...state, ...patch }),
+  );
+}
+
+export function patchOwnership(
+  { database }: Services,
+  plantId: string,
+  patch: Partial<Ownership>,
+): Promise<Ownership> {
+  return ownershipRepository.update(
+    database,
+    plantId,
+    (ownership = INITIAL_OWNERSHIP) => ({ ...ownership, ...patch }),
+  );
+}

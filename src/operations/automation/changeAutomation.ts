@@ -1,0 +1,60 @@
+import { findPauseCause } from '@/domain/automation/ownership';
+import { requirePro } from '@/operations/pro/requirePro';
+import type { PlannerSettings } from '@/types/plan';
+import type { Services } from '@/types/services';
+
+import {
+  patchOwnership,
+  patchSettings,
+  readAutomationRecords,
+} from './automationRecords';
+import { replan } from './replan';
+
+/**
+ * Turns the master switch on, or resumes after a pause. The table on the
+ * inverter becomes the one to restore, unless it is automation's own or another
+ * app put it there while automation was on.
+ */
+export async function startAutomation(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  await requirePro(services);
+  const { settings, ownership, controls } = await readAutomationRecords(
+    services,
+    plantId,
+  );
+  const isForeignTable =
+    settings.isEnabled &&
+    controls &&
+    findPauseCause(ownership, controls) === 'external';
+  await patchOwnership(services, plantId, {
+    since: undefined,
+    pauseCause: undefined,
+    tables: isForeignTable ? [controls.state.slots] : ownership.tables,
+  });
+  await patchSettings(services, plantId, {
+    isEnabled: true,
+    isClockConfirmed: true,
+  });
+  await replan(services, plantId, 'automationOn');
+}
+
+/** Leaves the table as it is, and turns the plan into a preview. */
+export async function disableAutomation(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  await patchSettings(services, plantId, { isEnabled: false });
+  await replan(services, plantId);
+}
+
+export async function changePlannerSettings(
+  services: Services,
+  plantId: string,
+  choices: Partial<PlannerSettings>,
+): Promise<void> {
+  await requirePro(services);
+  await patchSettings(services, plantId, { choices });
+  await replan(services, plantId);
+}

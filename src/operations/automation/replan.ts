@@ -1,0 +1,84 @@
+import { hasPlanningGoal } from '@/domain/automation/blockers';
+import { runInWriteQueue } from '@/operations/control/writeQueue';
+import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
+import { hasPro } from '@/operations/pro/requirePro';
+import type { AutomationRecords } from '@/types/automation';
+import type { WriteReason } from '@/types/control';
+import type { Services } from '@/types/services';
+import { AppError, getErrorCode } from '@/utils/AppError';
+import { HALF_HOUR_MS, MINUTE_MS } from '@/utils/duration';
+
+import { patchState, readAutomationRecords } from './automationRecords';
+import { readSolarInputs } from './readSolarInputs';
+import { reconcilePlan } from './reconcilePlan';
+import { refreshSupplierData } from './refreshSupplierData';
+import { stopPlantAutomation } from './stopAutomation';
+
+const MAX_SNAPSHOT_AGE_MS = MINUTE_MS;
+
+async function planPlant(
+  services: Services,
+  { plant, snapshot }: AutomationRecords,
+  reason?: WriteReason,
+): Promise<void> {
+  const { clock } = services;
+  if (!snapshot || clock.now() - snapshot.fetchedAt > MAX_SNAPSHOT_AGE_MS) {
+    await refreshSnapshot(services, plant.id);
+  }
+  const [supplierFailure, solarInputs] = await Promise.all([
+    refreshSupplierData(services, plant.id),
+    readSolarInputs(services, plant),
+  ]);
+  await runInWriteQueue(services, plant.id, async (controls, send) => {
+    await patchState(services, plant.id, {
+      checkedAt: clock.now(),
+      checkFailure: undefined,
+      sourceFailures: [supplierFailure, solarInputs.failure].filter(
+        failure => failure !== undefined,
+      ),
+    });
+    // Read again: the owner may have changed a setting during the waits above.
+    const records = await readAutomationRecords(services, plant.id);
+    const turn = { records, controls, send };
+    await reconcilePlan(services, turn, solarInputs, reason);
+  });
+}
+
+/**
+ * Plans the plant and, with the master switch on, writes the table. Without a
+ * `reason`, the stored plan is replaced only if a new one is due. A failure of
+ * the inverter or a source is stored in the automation state, not thrown.
+ */
+export function replan(
+  services: Services,
+  plantId: string,
+  reason?: WriteReason,
+): Promise<void> {
+  return services.runExclusive(`plan:${plantId}`, async () => {
+    try {
+      const records = await readAutomationRecords(services, plantId);
+      const isInUse = records.settings.isEnabled || hasPlanningGoal(records);
+      if (isInUse && (await hasPro(services))) {
+        await planPlant(services, records, reason);
+      } else {
+        await stopPlantAutomation(services, plantId);
+      }
+    } catch (error) {
+      const checkFailure = getErrorCode(error);
+      await patchState(services, plantId, { checkFailure });
+      if (!(error instanceof AppError)) {
+        throw error;
+      }
+    }
+  });
+}
+
+/** For the screen, which shows the next 24 hours and so needs a recent plan. */
+export async function refreshPlan(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  const { plan } = (await readAutomationRecords(services, plantId)).state;
+  const isOld = plan && services.clock.now() - plan.createdAt >= HALF_HOUR_MS;
+  await replan(services, plantId, isOld ? 'dailyPlan' : undefined);
+}

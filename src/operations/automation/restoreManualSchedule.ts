@@ -1,0 +1,38 @@
+import { manualScheduleRepository } from '@/database/manualScheduleRepository';
+import { ownershipRepository } from '@/database/ownershipRepository';
+import { runInWriteQueue } from '@/operations/control/writeQueue';
+import type { Services } from '@/types/services';
+
+import { patchSettings, readAutomationRecords } from './automationRecords';
+import { setPlanExpiry } from './setPlanExpiry';
+import { releaseSolarExportBlock } from './solarExportBlock';
+
+/**
+ * Turns automation off and writes the owner's table, on any tier. The stored
+ * table is deleted only after a read has shown it on the inverter.
+ */
+export async function restoreManualSchedule(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  const { database } = services;
+  await patchSettings(services, plantId, { isEnabled: false });
+  await runInWriteQueue(services, plantId, async (controls, send) => {
+    const { plant, manualSchedule } = await readAutomationRecords(
+      services,
+      plantId,
+    );
+    if (manualSchedule) {
+      await send({
+        type: 'schedule',
+        change: { slots: manualSchedule.slots },
+        source: 'owner',
+        reason: 'restore',
+      });
+    }
+    await releaseSolarExportBlock(controls, send);
+    await setPlanExpiry(services, plant, undefined);
+    await ownershipRepository.remove(database, plantId);
+    await manualScheduleRepository.remove(database, plantId);
+  });
+}

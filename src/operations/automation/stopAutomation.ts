@@ -1,0 +1,37 @@
+import { listPlants } from '@/database/plantRepository';
+import { runInWriteQueue } from '@/operations/control/writeQueue';
+import type { Services } from '@/types/services';
+
+import { patchSettings, readAutomationRecords } from './automationRecords';
+import { cancelObsoleteReminder } from './checkOwnership';
+import {
+  hasSolarExportBlock,
+  releaseSolarExportBlock,
+} from './solarExportBlock';
+
+/** Turns the master switch off. The table and its expiry reminder stay. */
+export async function stopPlantAutomation(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  const records = await readAutomationRecords(services, plantId);
+  const { settings, controls } = records;
+  if (settings.isEnabled) {
+    await patchSettings(services, plantId, { isEnabled: false });
+  }
+  if (!controls) {
+    return;
+  }
+  await cancelObsoleteReminder(services, records, controls);
+  if (hasSolarExportBlock(controls)) {
+    await runInWriteQueue(services, plantId, releaseSolarExportBlock);
+  }
+}
+
+/** For when Pro ends. A release that fails is repeated by the next check. */
+export async function stopAutomation(services: Services): Promise<void> {
+  const plants = await listPlants(services.database);
+  await Promise.allSettled(
+    plants.map(plant => stopPlantAutomation(services, plant.id)),
+  );
+}

@@ -24,6 +24,12 @@ export interface InverterMode {
 /** `unsupported` is a model that has no time-of-use table. */
 export type ControlAccess = 'write' | 'viewOnly' | 'unsupported';
 
+/** What turning Charge and Export on restores. Absent while on or unknown. */
+export interface RestoreValues {
+  chargeCurrentA?: number;
+  workMode?: WorkMode;
+}
+
 /** Everything that one read of the master inverter's settings yields. */
 export interface ControlState {
   access: ControlAccess;
@@ -32,6 +38,7 @@ export interface ControlState {
   overrides: Overrides;
   /** Overrides that are off and have no stored values to restore. */
   missingBaselines: OverrideKind[];
+  restoreValues: RestoreValues;
   limits: ScheduleLimits;
   mode: InverterMode;
 }

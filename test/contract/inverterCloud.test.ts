@@ -9,6 +9,11 @@ import { CLOUD_HARNESSES } from './cloudHarnesses';
 
 const KINDS: OverrideKind[] = ['charge', 'discharge', 'export'];
 const ALL_ON = { chargeOn: true, dischargeOn: true, exportOn: true };
+const RESTORE_VALUES = {
+  charge: { chargeCurrentA: 70 },
+  discharge: {},
+  export: { workMode: 'limitedToHome' },
+};
 const { signal } = new AbortController();
 
 describe.each(CLOUD_HARNESSES)('InverterCloud: %s', (_name, createHarness) => {
@@ -195,6 +200,7 @@ describe.each(CLOUD_HARNESSES)('InverterCloud: %s', (_name, createHarness) => {
       expect(await harness.client.readControls()).toEqual({
         ...before,
         overrides: overridesWhileOff,
+        restoreValues: RESTORE_VALUES[kind],
       });
     });
 

@@ -39,6 +39,7 @@ export function createControlState(
   return {
     access: 'write',
     missingBaselines: [],
+    restoreValues: {},
     slots,
     overrides,
     limits,

@@ -18,7 +18,11 @@ import {
   requireTestLogin,
   requireToken,
 } from './session';
-import { createOverridePatch, createSchedulePatch } from './writes';
+import {
+  createOverridePatch,
+  createSchedulePatch,
+  getRestoreValues,
+} from './writes';
 
 export interface FakeCloud
   extends InverterCloud, CloudStore, FakePlantControls {
@@ -128,6 +132,7 @@ export function createFakeCloud(clock: Clock): FakeCloud {
         slots,
         overrides,
         missingBaselines,
+        restoreValues: getRestoreValues(getPlant(plant.id)),
         limits,
         mode,
       };

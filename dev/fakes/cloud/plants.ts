@@ -27,7 +27,10 @@ export interface BatteryLevel {
   at: Timestamp;
 }
 
-export interface FakePlant extends Omit<ControlState, 'access'> {
+export interface FakePlant extends Omit<
+  ControlState,
+  'access' | 'restoreValues'
+> {
   id: string;
   name: string;
   timeZone: string;

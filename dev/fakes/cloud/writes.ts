@@ -1,4 +1,10 @@
-import type { OverrideChange, ScheduleChange } from '@/types/control';
+import { isOverrideOn } from '@/domain/control/overrides';
+import type {
+  OverrideChange,
+  OverrideKind,
+  RestoreValues,
+  ScheduleChange,
+} from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { AppError } from '@/utils/AppError';
 import { toMinuteOfDay } from '@/utils/clockTime';
@@ -7,6 +13,18 @@ import type { WriteFault } from './cloudState';
 import type { FakePlant } from './plants';
 
 type PlantPatch = Partial<FakePlant>;
+
+const CHARGE_CURRENT_A = 70;
+
+export function getRestoreValues(plant: FakePlant): RestoreValues {
+  const canRestore = (kind: OverrideKind): boolean =>
+    !isOverrideOn(plant.overrides, kind) &&
+    !plant.missingBaselines.includes(kind);
+  return {
+    chargeCurrentA: canRestore('charge') ? CHARGE_CURRENT_A : undefined,
+    workMode: canRestore('export') ? plant.mode.workMode : undefined,
+  };
+}
 
 function createTimerPatch(plant: FakePlant, enableTimer = false): PlantPatch {
   if (plant.mode.isTimerOn) {

@@ -17,6 +17,7 @@ const UNSUPPORTED_STATE: ControlState = {
   slots: [],
   overrides: { chargeOn: true, dischargeOn: true, exportOn: true },
   missingBaselines: [],
+  restoreValues: {},
   limits: { minSoc: 0, ratedPowerW: 0, supportsSell: false },
   mode: {
     workMode: 'unknown',
@@ -33,23 +34,30 @@ function getControlState(inverter: OpenInverter): ControlState {
   const chargeOn = settings.chargeCurrentA !== 0;
   const missingCharge: OverrideKind[] =
     chargeOn || chargeBaseline ? [] : ['charge'];
+  const exportOn = !blockedKinds.includes('export');
+  // The owner's mode: a table must also be safe once Export is on again.
+  const workMode = WORK_MODE_NAMES[ownerValues.workMode] ?? 'unknown';
   return {
     access: 'write',
     slots: ownerValues.slots,
     overrides: {
       chargeOn,
       dischargeOn: !blockedKinds.includes('discharge'),
-      exportOn: !blockedKinds.includes('export'),
+      exportOn,
     },
     missingBaselines: [...missingCharge, ...missingKinds],
+    restoreValues: {
+      chargeCurrentA: chargeOn ? undefined : chargeBaseline?.currentA,
+      workMode:
+        exportOn || missingKinds.includes('export') ? undefined : workMode,
+    },
     limits: {
       minSoc: settings.minSoc,
       ratedPowerW,
       supportsSell: settings.supportsSell,
     },
     mode: {
-      // The owner's mode: a table must also be safe once Export is on again.
-      workMode: WORK_MODE_NAMES[ownerValues.workMode] ?? 'unknown',
+      workMode,
       isTimerOn: ownerValues.isTimerOn,
       isGridChargeEnabled: settings.isGridChargeEnabled,
       isBatterySocControlled: settings.isBatterySocControlled,

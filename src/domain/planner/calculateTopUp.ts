@@ -4,17 +4,14 @@ import { sum } from '@/utils/math';
 import { MAX_SOC } from '../schedule/slots';
 import { toHalfHourIndex } from '../tariff/halfHours';
 import type { PeriodFactory } from './createPeriodFactory';
+import { createSettingLookup, simulateRepeatedDay } from './dailyCost';
 import { getEndMinute, getNextOccurrence } from './dailyRange';
 import { createDirective, roundUpSoc } from './directives';
 import { simulateBattery } from './simulateBattery';
 import { splitTimeRange } from './splitTimeRange';
-import type { TypicalDay } from './typicalDay';
-import {
-  createSettingLookup,
-  listPeriodsFrom,
-  simulateRepeatedDay,
-} from './typicalDay';
 import type { DailyWindow, Period } from './types';
+import type { TypicalDay } from './typicalDay';
+import { rotatePeriods } from './typicalDay';
 
 interface TopUpInput {
   targetSoc: number;
@@ -23,7 +20,7 @@ interface TopUpInput {
   surplusKwh: number;
 }
 
-export function getRequiredKwh({
+function getRequiredKwh({
   targetSoc,
   currentSoc,
   batteryKwh,
@@ -41,7 +38,7 @@ function getSurplusKwh(day: TypicalDay, window: DailyWindow): number {
   const boundaryP =
     importPrices.size > 2 ? Math.max(...importPrices) : day.cheapestImportP;
   const isBoundary = (period: Period): boolean => period.importP === boundaryP;
-  const periods = listPeriodsFrom(day, getEndMinute(window));
+  const periods = rotatePeriods(day.periods, getEndMinute(window));
   return sum(
     periods
       .slice(0, periods.findIndex(isBoundary))
@@ -94,6 +91,28 @@ function projectStartSoc(
   ).endSoc;
 }
 
+function getRepeatedStartSoc(
+  day: TypicalDay,
+  windows: DailyWindow[],
+  window: DailyWindow,
+): number {
+  const getSetting = createSettingLookup(day, windows);
+  const { startSoc } = simulateRepeatedDay(day, day.periods, getSetting);
+  const periods = rotatePeriods(
+    day.periods,
+    getEndMinute(day.cheapestRanges[0]),
+  );
+  const windowIndex = periods.findIndex(
+    ({ halfHour }) => halfHour === toHalfHourIndex(window.startMinute),
+  );
+  return simulateBattery(
+    day.battery,
+    periods.slice(0, windowIndex),
+    getSetting,
+    startSoc,
+  ).endSoc;
+}
+
 /**
  * Turns grid charge off in each top-up that requires no energy. The SOC at its
  * start is the lower of the next one's and a repeated day's, so a battery that
@@ -105,7 +124,6 @@ export function omitCoveredTopUps(
   createPeriod: PeriodFactory,
 ): DailyWindow[] {
   const { limits, settings, battery } = day.input;
-  const { socs } = simulateRepeatedDay(day, windows);
   return windows.map(window => {
     const { reason, setting } = window.directive;
     if (reason !== 'solarTopUp') {
@@ -115,7 +133,7 @@ export function omitCoveredTopUps(
       targetSoc: settings.targetSoc,
       currentSoc: Math.min(
         projectStartSoc(day, windows, window, createPeriod),
-        socs[toHalfHourIndex(window.startMinute)] ?? 0,
+        getRepeatedStartSoc(day, windows, window),
       ),
       batteryKwh: battery.capacityKwh,
       surplusKwh: getSurplusKwh(day, window),

@@ -5,16 +5,17 @@ import { getMinuteOfDay } from '@/utils/plantTime';
 
 import { toHalfHourIndex } from '../tariff/halfHours';
 import { createBandLookup } from '../tariff/prices';
-import { createLoadProfile } from './createLoadProfile';
 import type { Period } from './types';
 
 /** `range` must lie within one half hour. Without a tariff, prices are 0. */
 export type PeriodFactory = (range: TimeRange) => Period;
 
-export function createPeriodFactory(input: PlanInput): PeriodFactory {
+export function createPeriodFactory(
+  input: PlanInput,
+  loadProfile: number[],
+): PeriodFactory {
   const { bands, forecast, timeZone } = input;
   const findBand = createBandLookup(bands, timeZone);
-  const loadProfile = createLoadProfile(input);
   const toKey = (at: Timestamp): number => Math.floor(at / HALF_HOUR_MS);
   const solarKwByKey = new Map(
     forecast.flatMap(({ hour, predictedKwh }) => [

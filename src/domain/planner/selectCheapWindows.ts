@@ -1,7 +1,13 @@
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
 
-import { MAX_SOC, SLOT_COUNT } from '../schedule/slots';
+import { MAX_SOC } from '../schedule/slots';
 import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
+import {
+  canFitWindows,
+  getDailyCostP,
+  MIN_DAILY_GAIN_P,
+  selectCheapestWindows,
+} from './dailyCost';
 import {
   createDailyRange,
   getEndMinute,
@@ -11,13 +17,8 @@ import {
 import { createDirective } from './directives';
 import { canSellAt } from './selectSellWindows';
 import { getDeliveredCostP } from './simulateBattery';
-import type { TypicalDay } from './typicalDay';
-import {
-  getDailyCostP,
-  MIN_DAILY_GAIN_P,
-  selectCheapestWindows,
-} from './typicalDay';
 import type { DailyRange, DailyWindow } from './types';
+import type { TypicalDay } from './typicalDay';
 
 /** Joins ranges that touch. Ranges that cover the whole day give no window. */
 function createChargeWindows(
@@ -43,14 +44,6 @@ function createChargeWindows(
     }));
 }
 
-function fitsTable(windows: DailyWindow[]): boolean {
-  const starts = windows.flatMap(window => [
-    window.startMinute,
-    getEndMinute(window),
-  ]);
-  return windows.length > 0 && new Set([0, ...starts]).size <= SLOT_COUNT;
-}
-
 /** Judged without solar, because the table also has to serve dull days. */
 function isChargingWorthwhile(
   day: TypicalDay,
@@ -58,7 +51,7 @@ function isChargingWorthwhile(
 ): boolean {
   const dullDay = {
     ...day,
-    periods: day.periods.map(period => ({ ...period, solarKwh: 0 })),
+    samples: [day.periods.map(period => ({ ...period, solarKwh: 0 }))],
   };
   const deliveredCostP = getDeliveredCostP(day.cheapestImportP);
   return (
@@ -97,7 +90,7 @@ function addRangeIfRequired(
 ): DailyWindow[] {
   const candidates = listExtensions(range, windows)
     .map(extension => createChargeWindows(day, [...windows, extension]))
-    .filter(fitsTable);
+    .filter(candidate => candidate.length > 0 && canFitWindows(candidate));
   const extendedWindows = selectCheapestWindows(day, windows, candidates);
   if (extendedWindows === windows) {
     return windows;
@@ -123,7 +116,9 @@ function sortByValue(day: TypicalDay, windows: DailyWindow[]): DailyWindow[] {
  * Returns the cheapest bands, and then each next cheapest in which buying more
  * energy lowers the day's cost. The most valuable window is first.
  */
-export function selectCheapWindows(day: TypicalDay): DailyWindow[] {
+export function selectCheapWindows(typicalDay: TypicalDay): DailyWindow[] {
+  // What is required follows from the forecast, not from past days' solar.
+  const day = { ...typicalDay, samples: [typicalDay.periods] };
   const cheapestWindows = createChargeWindows(day, day.cheapestRanges);
   if (!isChargingWorthwhile(day, cheapestWindows)) {
     return [];

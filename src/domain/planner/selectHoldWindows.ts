@@ -1,10 +1,11 @@
 import { MAX_SOC } from '../schedule/slots';
 import { MINUTES_PER_HALF_HOUR } from '../tariff/halfHours';
+import { canFitWindows, selectCheapestWindows } from './dailyCost';
 import { createHalfHourRange, listHalfHours } from './dailyRange';
 import { createDirective } from './directives';
-import type { TypicalDay } from './typicalDay';
-import { listPeriodsFrom, selectCheapestWindows } from './typicalDay';
 import type { DailyRange, DailyWindow, Period } from './types';
+import type { TypicalDay } from './typicalDay';
+import { rotatePeriods } from './typicalDay';
 
 const HOLD_LEVEL_STEP = 10;
 /** Each costs one simulation per level, and the largest rises matter most. */
@@ -20,7 +21,10 @@ function listHoldRanges(day: TypicalDay, windows: DailyWindow[]): DailyRange[] {
     .filter(period => getRiseP(period) > 0)
     .sort((first, second) => getRiseP(second) - getRiseP(first))
     .flatMap(({ halfHour, importP }) => {
-      const length = listPeriodsFrom(day, halfHour * MINUTES_PER_HALF_HOUR)
+      const length = rotatePeriods(
+        day.periods,
+        halfHour * MINUTES_PER_HALF_HOUR,
+      )
         .reverse()
         .findIndex(
           earlier =>
@@ -49,5 +53,5 @@ export function selectHoldWindows(
   const candidates = listHoldRanges(day, windows).flatMap(range =>
     directives.map(directive => [...windows, { ...range, directive }]),
   );
-  return selectCheapestWindows(day, windows, candidates);
+  return selectCheapestWindows(day, windows, candidates.filter(canFitWindows));
 }

@@ -1,5 +1,5 @@
 import { MAX_SOC } from '../schedule/slots';
-import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
+import { canFitWindows, selectCheapestWindows } from './dailyCost';
 import {
   createHalfHourRange,
   getEndMinute,
@@ -8,9 +8,9 @@ import {
 } from './dailyRange';
 import { createDirective, roundUpSoc, SELL_RESERVE_SOC } from './directives';
 import { EFFICIENCY, getDeliveredCostP } from './simulateBattery';
-import type { TypicalDay } from './typicalDay';
-import { listPeriodsFrom, selectCheapestWindows } from './typicalDay';
 import type { DailyRange, DailyWindow, Period } from './types';
+import type { TypicalDay } from './typicalDay';
+import { rotatePeriods } from './typicalDay';
 
 /** Six hours empty any home battery that is worth selling from. */
 const MAX_SALE_HALF_HOURS = 12;
@@ -35,7 +35,7 @@ function getSaleFloorSoc(
   exportP: number,
   chargeHalfHours: Set<number>,
 ): number {
-  const periods = listPeriodsFrom(day, getEndMinute(range));
+  const periods = rotatePeriods(day.periods, getEndMinute(range));
   const nextChargeIndex = periods.findIndex(({ halfHour }) =>
     chargeHalfHours.has(halfHour),
   );
@@ -79,27 +79,34 @@ function listSaleRanges(
 }
 
 /**
- * Adds the most profitable sale, if any, to `chargeWindows`. It ends with the
+ * Adds the most profitable sale, if any, to `windows`. It ends with the
  * peak export band, or else where the cheap band starts: once the battery is at
  * the sale's floor the home runs on the grid, so that time must be short.
  */
 export function selectSellWindows(
   day: TypicalDay,
-  chargeWindows: DailyWindow[],
+  windows: DailyWindow[],
 ): DailyWindow[] {
-  const chargeHalfHours = new Set(chargeWindows.flatMap(listHalfHours));
-  const freePeriods = listPeriodsFrom(
-    day,
+  const plannedHalfHours = new Set(windows.flatMap(listHalfHours));
+  const chargeHalfHours = new Set(
+    windows
+      .filter(window => window.directive.action === 'charge')
+      .flatMap(listHalfHours),
+  );
+  const dayPeriods = rotatePeriods(
+    day.periods,
     day.cheapestRanges[0].startMinute,
   ).filter(({ halfHour }) => !chargeHalfHours.has(halfHour));
-  const salePeriods = freePeriods.filter(period => canSellAt(day, period));
-  if (salePeriods.length === 0 || freePeriods.length === HALF_HOURS_PER_DAY) {
-    return chargeWindows;
+  const salePeriods = dayPeriods.filter(
+    period => !plannedHalfHours.has(period.halfHour) && canSellAt(day, period),
+  );
+  if (salePeriods.length === 0 || chargeHalfHours.size === 0) {
+    return windows;
   }
   const seed = salePeriods.reduce((best, period) =>
     period.exportP >= best.exportP ? period : best,
   );
-  const reason = freePeriods.some(({ exportP }) => exportP < seed.exportP)
+  const reason = dayPeriods.some(({ exportP }) => exportP < seed.exportP)
     ? 'peakExport'
     : 'sellBeforeCheap';
   const pricesByHalfHour = new Map(
@@ -122,9 +129,13 @@ export function selectSellWindows(
       reason,
       floorSoc,
     );
-    return floorSoc < MAX_SOC
-      ? [[...chargeWindows, { ...range, directive }]]
-      : [];
+    return floorSoc < MAX_SOC ? [[...windows, { ...range, directive }]] : [];
   });
-  return selectCheapestWindows(day, chargeWindows, candidates);
+  // A sale that cannot fit is still chosen, so that the plan lists it as dropped.
+  const fitting = candidates.filter(canFitWindows);
+  return selectCheapestWindows(
+    day,
+    windows,
+    fitting.length > 0 ? fitting : candidates,
+  );
 }

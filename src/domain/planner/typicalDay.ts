@@ -10,23 +10,13 @@ import {
 } from '../tariff/halfHours';
 import { listDayPrices } from '../tariff/prices';
 import type { PeriodFactory } from './createPeriodFactory';
-import {
-  getEndMinute,
-  getNextOccurrence,
-  listHalfHours,
-  listRuns,
-} from './dailyRange';
+import { getNextOccurrence, listRuns } from './dailyRange';
 import { createSelfUseDirective } from './directives';
+import type { MeasuredDay } from './recentDays';
+import { getMeanKwh, groupDaysByBalance } from './recentDays';
 import type { BatteryModel } from './simulateBattery';
-import {
-  createBatteryModel,
-  getStoredValueP,
-  simulateBattery,
-} from './simulateBattery';
-import type { DailyRange, DailyWindow, Period, SlotSetting } from './types';
-
-/** A smaller daily gain is within the error of the forecast and the profile. */
-export const MIN_DAILY_GAIN_P = 2;
+import { createBatteryModel } from './simulateBattery';
+import type { DailyRange, Period, SlotSetting } from './types';
 
 /**
  * The day that the table is planned for, as if it repeated. It depends on
@@ -36,17 +26,32 @@ export interface TypicalDay {
   input: PlanInput;
   battery: BatteryModel;
   selfUseSetting: SlotSetting;
-  /** By half hour of the plant's clock. */
+  /** The load profile and the forecast, by half hour of the plant's clock. */
   periods: Period[];
+  /** Equally likely variants of `periods`, on which candidates are priced. */
+  samples: Period[][];
   cheapestImportP: number;
   /** Longest first. */
   cheapestRanges: [DailyRange, ...DailyRange[]];
+}
+
+/** A sale or hold sized on the mean day would ignore how much days differ. */
+function listSamples(periods: Period[], recentDays: MeasuredDay[]): Period[][] {
+  const samples = groupDaysByBalance(recentDays).map(days =>
+    periods.map((period, halfHour) => ({
+      ...period,
+      loadKwh: getMeanKwh(days, halfHour, 'loadKwh') ?? period.loadKwh,
+      solarKwh: getMeanKwh(days, halfHour, 'genKwh') ?? period.solarKwh,
+    })),
+  );
+  return samples.length > 0 ? samples : [periods];
 }
 
 /** Returns `undefined` unless the import price varies during the day. */
 export function createTypicalDay(
   input: PlanInput,
   createPeriod: PeriodFactory,
+  recentDays: MeasuredDay[],
 ): TypicalDay | undefined {
   const { bands, timeZone, now } = input;
   const prices = listDayPrices(bands, timeZone, now);
@@ -81,92 +86,14 @@ export function createTypicalDay(
     battery: createBatteryModel(input),
     selfUseSetting: createSelfUseDirective(input.limits).setting,
     periods,
+    samples: listSamples(periods, recentDays),
     cheapestImportP,
     cheapestRanges,
   };
 }
 
-/** Returns the day's 48 periods in order, the first starting at `minute`. */
-export function listPeriodsFrom(day: TypicalDay, minute: number): Period[] {
+/** Returns a day's 48 `periods` in order, the first starting at `minute`. */
+export function rotatePeriods(periods: Period[], minute: number): Period[] {
   const index = toHalfHourIndex(wrapMinuteOfDay(minute));
-  return day.periods.slice(index).concat(day.periods.slice(0, index));
-}
-
-export function createSettingLookup(
-  day: TypicalDay,
-  windows: DailyWindow[],
-): (period: Period) => SlotSetting {
-  const settings = Array<SlotSetting | undefined>(HALF_HOURS_PER_DAY);
-  for (const window of windows) {
-    for (const halfHour of listHalfHours(window)) {
-      settings[halfHour] = window.directive.setting;
-    }
-  }
-  return period => settings[period.halfHour] ?? day.selfUseSetting;
-}
-
-interface RepeatedDayResult {
-  costP: number;
-  /** At the start of each half hour of the plant's clock. */
-  socs: number[];
-}
-
-/** Simulates the second of two days, so that the SOC has settled. */
-export function simulateRepeatedDay(
-  day: TypicalDay,
-  windows: DailyWindow[],
-): RepeatedDayResult {
-  const periods = listPeriodsFrom(day, getEndMinute(day.cheapestRanges[0]));
-  const getSetting = createSettingLookup(day, windows);
-  const socs = Array<number>(HALF_HOURS_PER_DAY);
-  const simulateFrom = (
-    startSoc: number,
-  ): { costP: number; endSoc: number; isSettled: boolean } => {
-    const { costP, endSoc } = simulateBattery(
-      day.battery,
-      periods,
-      getSetting,
-      startSoc,
-      (period, soc) => (socs[period.halfHour] = soc),
-    );
-    const socChange = endSoc - startSoc;
-    return {
-      costP:
-        costP - getStoredValueP(day.battery, socChange, day.cheapestImportP),
-      endSoc,
-      isSettled: Math.abs(socChange) < 1,
-    };
-  };
-  const firstDay = simulateFrom(
-    getSetting(periods[HALF_HOURS_PER_DAY - 1] as Period).targetSoc,
-  );
-  const { costP } = firstDay.isSettled
-    ? firstDay
-    : simulateFrom(firstDay.endSoc);
-  return { costP, socs };
-}
-
-export function getDailyCostP(day: TypicalDay, windows: DailyWindow[]): number {
-  return simulateRepeatedDay(day, windows).costP;
-}
-
-/** Returns the cheapest of `candidates` if it saves enough, else `current`. */
-export function selectCheapestWindows(
-  day: TypicalDay,
-  current: DailyWindow[],
-  candidates: DailyWindow[][],
-): DailyWindow[] {
-  if (candidates.length === 0) {
-    return current;
-  }
-  let best = current;
-  let bestCostP = getDailyCostP(day, current) - MIN_DAILY_GAIN_P;
-  for (const candidate of candidates) {
-    const costP = getDailyCostP(day, candidate);
-    if (costP < bestCostP - 1e-6) {
-      best = candidate;
-      bestCostP = costP;
-    }
-  }
-  return best;
+  return periods.slice(index).concat(periods.slice(0, index));
 }

@@ -1,0 +1,5 @@
+import { unconnectedBilling } from '@/adapters/unconnectedBilling';
+
+import { registerApp } from './entry/registerApp';
+
+registerApp(unconnectedBilling);

@@ -62,7 +62,10 @@ export function createFakeCloud(clock: Clock): FakeCloud {
     if (access !== 'write') {
       throw new AppError('notPermitted', `access is ${access}`);
     }
-    const patch = createPatch(plant);
+    const expectedPlant = queuedWrites
+      .filter(write => write.plantId === plantId)
+      .reduce((result, write) => ({ ...result, ...write.patch }), plant);
+    const patch = createPatch(expectedPlant);
     if (writeFault === 'refused' || plant.status === 'offline') {
       throw new AppError('writeRefused', `Plant ${plantId} refused the write`);
     }

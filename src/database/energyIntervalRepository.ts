@@ -1,6 +1,6 @@
 import type { Database } from '@/types/database';
 import type { EnergyInterval } from '@/types/energy';
-import type { TimeRange, Timestamp } from '@/types/time';
+import type { CalendarDate, TimeRange, Timestamp } from '@/types/time';
 
 import type { EnergyRow } from './energyColumns';
 import {
@@ -8,6 +8,7 @@ import {
   ENERGY_JSON_VALUES,
   toEnergyTotals,
 } from './energyColumns';
+import { saveSyncTime } from './syncTimeRepository';
 
 export const ENERGY_INTERVAL_RECORD_TYPE = 'energyInterval';
 
@@ -28,12 +29,15 @@ export async function listEnergyIntervals(
 export async function saveEnergyIntervals(
   database: Database,
   plantId: string,
+  date: CalendarDate,
   intervals: EnergyInterval[],
+  syncedAt: Timestamp,
 ): Promise<void> {
   await database.sql.runAsync(
     `INSERT OR REPLACE INTO energy_intervals
      SELECT ?, value ->> 'start', ${ENERGY_JSON_VALUES} FROM json_each(?)`,
     [plantId, JSON.stringify(intervals)],
   );
+  await saveSyncTime(database, plantId, date, syncedAt);
   database.notifyChange(ENERGY_INTERVAL_RECORD_TYPE);
 }

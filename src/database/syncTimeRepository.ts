@@ -2,8 +2,6 @@ import type { Database } from '@/types/database';
 import type { SyncKey, SyncTimes } from '@/types/statistics';
 import type { Timestamp } from '@/types/time';
 
-export const SYNC_TIME_RECORD_TYPE = 'syncTime';
-
 export async function getSyncTimes(
   database: Database,
   plantId: string,
@@ -20,6 +18,7 @@ export async function getSyncTimes(
   return Object.fromEntries(rows.map(row => [row.period, row.syncedAt]));
 }
 
+/** The repository that stores the data of `key` announces the change. */
 export async function saveSyncTime(
   database: Database,
   plantId: string,
@@ -30,5 +29,4 @@ export async function saveSyncTime(
     'INSERT OR REPLACE INTO synced_periods VALUES (?, ?, ?)',
     [plantId, key, syncedAt],
   );
-  database.notifyChange(SYNC_TIME_RECORD_TYPE);
 }

@@ -15,7 +15,7 @@ import { useToday } from './useToday';
 export function useTodayTotals(): EnergyTotals | undefined {
   const plantId = usePlant().id;
   const today = useToday();
-  const { isFetched } = useHistorySync(['today', today], services =>
+  const { isSettled } = useHistorySync(['today', today], services =>
     syncDailyStats(services, plantId, toCalendarMonth(today)),
   );
   const { data } = useDatabaseQuery({
@@ -26,5 +26,5 @@ export function useTodayTotals(): EnergyTotals | undefined {
       return stat;
     },
   });
-  return data ?? (isFetched ? {} : undefined);
+  return data ?? (isSettled ? {} : undefined);
 }

@@ -1,22 +1,21 @@
 import moment from 'moment';
 
+import type { DateSpan } from '@/types/statistics';
 import type { CalendarDate, CalendarMonth, TimeRange } from '@/types/time';
 import { addDays, getDayRange } from '@/utils/plantTime';
-
-/** Both dates are inclusive. */
-export interface DateSpan {
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
-}
 
 export function toCalendarMonth(date: CalendarDate): CalendarMonth {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+export function countDays(month: CalendarMonth): number {
+  return moment.utc(month).daysInMonth();
+}
+
 export function getMonthSpan(month: CalendarMonth): DateSpan {
   return {
     firstDate: `${month}-01`,
-    lastDate: `${month}-${moment.utc(month).daysInMonth()}`,
+    lastDate: `${month}-${countDays(month)}`,
   };
 }
 

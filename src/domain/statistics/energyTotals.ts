@@ -1,6 +1,6 @@
 import type { EnergyTotals } from '@/types/energy';
-
-export type EnergyKey = keyof EnergyTotals;
+import type { EnergyKey } from '@/types/statistics';
+import { sum } from '@/utils/math';
 
 export function createEnergyTotals(
   getValue: (key: EnergyKey) => number | undefined,
@@ -13,4 +13,16 @@ export function createEnergyTotals(
     chargeKwh: getValue('chargeKwh'),
     dischargeKwh: getValue('dischargeKwh'),
   };
+}
+
+/** A total is unknown only when every one of its parts is. */
+export function sumEnergyTotals(parts: EnergyTotals[]): EnergyTotals {
+  return createEnergyTotals(key => {
+    const values = parts.flatMap(part => part[key] ?? []);
+    return values.length > 0 ? sum(values) : undefined;
+  });
+}
+
+export function hasEnergyData(totals: EnergyTotals): boolean {
+  return Object.values(totals).some(value => value !== undefined);
 }

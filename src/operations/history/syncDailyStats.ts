@@ -3,7 +3,7 @@ import { getPlant } from '@/database/plantRepository';
 import { getMonthSpan, toTimeRange } from '@/domain/statistics/calendar';
 import { callCloud } from '@/operations/session/callCloud';
 import type { Services } from '@/types/services';
-import type { CalendarMonth } from '@/types/time';
+import type { CalendarMonth, Timestamp } from '@/types/time';
 
 import { syncPeriods } from './syncPeriods';
 
@@ -17,11 +17,11 @@ export async function syncDailyStats(
   const periods = months.map(month => ({
     key: month,
     range: toTimeRange(getMonthSpan(month), plant.timeZone),
-    download: async () => {
+    download: async (syncedAt: Timestamp) => {
       const stats = await callCloud(services, session =>
         services.cloud.readDailyStats(session, plant, month),
       );
-      await saveDailyStats(services.database, plantId, stats);
+      await saveDailyStats(services.database, plantId, month, stats, syncedAt);
     },
   }));
   await syncPeriods(services, plantId, periods);

@@ -3,7 +3,7 @@ import { getPlant } from '@/database/plantRepository';
 import { listDates } from '@/domain/statistics/calendar';
 import { callCloud } from '@/operations/session/callCloud';
 import type { Services } from '@/types/services';
-import type { CalendarDate } from '@/types/time';
+import type { CalendarDate, Timestamp } from '@/types/time';
 import { getDayRange } from '@/utils/plantTime';
 
 import { syncPeriods } from './syncPeriods';
@@ -22,11 +22,17 @@ export async function syncEnergyIntervals(
   const periods = listDates({ firstDate, lastDate }).map(date => ({
     key: date,
     range: getDayRange(date, plant.timeZone),
-    download: async () => {
+    download: async (syncedAt: Timestamp) => {
       const intervals = await callCloud(services, session =>
         services.cloud.readEnergyIntervals(session, plant, date),
       );
-      await saveEnergyIntervals(services.database, plantId, intervals);
+      await saveEnergyIntervals(
+        services.database,
+        plantId,
+        date,
+        intervals,
+        syncedAt,
+      );
     },
   }));
   await syncPeriods(services, plantId, periods.reverse());

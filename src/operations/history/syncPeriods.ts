@@ -1,16 +1,16 @@
-import { getSyncTimes, saveSyncTime } from '@/database/syncTimeRepository';
+import { getSyncTimes } from '@/database/syncTimeRepository';
 import { isSyncDue } from '@/domain/statistics/isSyncDue';
 import type { Services } from '@/types/services';
 import type { SyncKey } from '@/types/statistics';
-import type { TimeRange } from '@/types/time';
+import type { TimeRange, Timestamp } from '@/types/time';
 
 const MAX_CONCURRENT_CALL_COUNT = 4;
 
 interface PeriodSync {
   key: SyncKey;
   range: TimeRange;
-  /** Reads the period from the cloud and stores it. */
-  download: () => Promise<void>;
+  /** Reads the period from the cloud and stores it with `syncedAt`. */
+  download: (syncedAt: Timestamp) => Promise<void>;
 }
 
 /** Checks again inside the lock, where another caller may have synced it. */
@@ -23,8 +23,7 @@ function syncPeriod(
     const syncTimes = await getSyncTimes(database, plantId, [key]);
     const now = clock.now();
     if (isSyncDue(range, syncTimes[key], now)) {
-      await download();
-      await saveSyncTime(database, plantId, key, now);
+      await download(now);
     }
   });
 }

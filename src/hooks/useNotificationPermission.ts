@@ -12,7 +12,7 @@ export interface NotificationPermissionView {
   /** Undefined while loading. */
   permission: NotificationPermission | undefined;
   /** Returns at once, and asks only while the owner has not answered. */
-  requestPermission: () => void;
+  requestPermission: (options?: { onGranted: () => void }) => void;
 }
 
 /** The permission is read again on each return to the foreground. */
@@ -26,5 +26,11 @@ export function useNotificationPermission(): NotificationPermissionView {
   const { mutate } = useOperation(requestNotificationPermission, {
     onSuccess: answer => queryClient.setQueryData(PERMISSION_QUERY_KEY, answer),
   });
-  return { permission, requestPermission: () => mutate() };
+  return {
+    permission,
+    requestPermission: options =>
+      mutate(undefined, {
+        onSuccess: answer => answer === 'granted' && options?.onGranted(),
+      }),
+  };
 }

@@ -1,6 +1,7 @@
 import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useErrorRecording } from '@/hooks/useErrorRecording';
 import { useOverrideReminders } from '@/hooks/useOverrideReminders';
+import { usePeriodicCheck } from '@/hooks/usePeriodicCheck';
 import { useTapNavigation } from '@/hooks/useTapNavigation';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
 
@@ -9,6 +10,7 @@ export function AppEffects(): null {
   useEntitlementRefresh();
   useErrorRecording();
   useOverrideReminders();
+  usePeriodicCheck();
   useTapNavigation();
   useWidgetSync();
   return null;

@@ -1,6 +1,8 @@
 import { boolean, number, object } from 'yup';
 
 import type { AlertSettings } from '@/types/alert';
+import type { ParsedInput } from '@/utils/parseInput';
+import { parsePercent, parsePower } from '@/utils/parseInput';
 
 export type AlertThreshold = 'lowSoc' | 'highLoadW';
 
@@ -27,12 +29,13 @@ export const alertSettingsSchema = object({
   systemEvents: boolean().required(),
 }).strict();
 
-export function isThresholdValid(
+export function parseThreshold(
   threshold: AlertThreshold,
-  value: number,
-): boolean {
-  return alertSettingsSchema.isValidSync({
-    ...DEFAULT_ALERT_SETTINGS,
-    [threshold]: value,
-  });
+  text: string,
+): ParsedInput<number> | { value?: undefined; fault: 'outOfRange' } {
+  const input = threshold === 'lowSoc' ? parsePercent(text) : parsePower(text);
+  const settings = { ...DEFAULT_ALERT_SETTINGS, [threshold]: input.value };
+  return input.fault || alertSettingsSchema.isValidSync(settings)
+    ? input
+    : { fault: 'outOfRange' };
 }

@@ -45,7 +45,9 @@ export function App({
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {areFontsReady && hasFailed && <StartFailureScreen onReady={onReady} />}
+        {areFontsReady && hasFailed && !services && (
+          <StartFailureScreen onReady={onReady} />
+        )}
         {areFontsReady && services && (
           <ServicesContext value={services}>
             <ReduxProvider store={services.store}>

@@ -1,12 +1,14 @@
 import type { Database } from '@/types/database';
 
 import { entitlementRepository } from './entitlementRepository';
+import { reviewRepository } from './reviewRepository';
 
-/** Deletes everything but the entitlement, which belongs to the store account. */
+/** Keeps only the records that belong to the phone's store account. */
 export async function deleteAccountRecords(database: Database): Promise<void> {
   await database.sql.execAsync('DELETE FROM plants; DELETE FROM alert_events');
-  await database.sql.runAsync('DELETE FROM app_records WHERE type <> ?', [
-    entitlementRepository.recordType,
-  ]);
+  await database.sql.runAsync(
+    'DELETE FROM app_records WHERE type NOT IN (?, ?)',
+    [entitlementRepository.recordType, reviewRepository.recordType],
+  );
   database.notifyChange();
 }

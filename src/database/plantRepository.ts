@@ -12,6 +12,17 @@ export async function listPlants(database: Database): Promise<Plant[]> {
   return rows.map(row => JSON.parse(row.value) as Plant);
 }
 
+/** Includes the hidden plants. */
+export async function listStoredPlantIds(
+  database: Database,
+): Promise<string[]> {
+  const rows = await database.sql.getAllAsync<{ id: string }>(
+    'SELECT id FROM plants',
+    [],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function getPlant(
   database: Database,
   plantId: string,

@@ -9,6 +9,9 @@ import { usePlantRecord } from './useRecord';
 
 const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
+/** While an unconfirmed write may still appear. */
+const PENDING_SYNC_INTERVAL_MS = MINUTE_MS;
+
 export interface ControlsView {
   /** The stored controls. Undefined until the first read has succeeded. */
   controls: PlantControls | undefined;
@@ -24,7 +27,9 @@ export function useControls(): ControlsView {
   const { error, refetch } = useCloudSync({
     key: ['controls', plantId],
     sync: services => refreshControls(services, plantId),
-    intervalMs: SYNC_INTERVAL_MS,
+    intervalMs: controls?.pendingWrites.length
+      ? PENDING_SYNC_INTERVAL_MS
+      : SYNC_INTERVAL_MS,
   });
   return { controls, error, retry: () => void refetch() };
 }

@@ -22,6 +22,7 @@ export type ErrorCode =
   | 'noInverters'
   // Pro
   | 'proRequired'
+  | 'ruleLimitReached'
   | 'purchaseCancelled'
   | 'purchaseFailed'
   | 'storeUnavailable'

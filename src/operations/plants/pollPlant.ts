@@ -1,3 +1,4 @@
+import { evaluateAlerts } from '@/operations/alerts/evaluateAlerts';
 import { updateWidget } from '@/operations/widget/updateWidget';
 import type { Services } from '@/types/services';
 
@@ -10,5 +11,8 @@ export async function pollPlant(
 ): Promise<void> {
   await refreshSnapshot(services, plantId);
   // A failure here must not mark the reading as failed.
-  await Promise.allSettled([updateWidget(services)]);
+  await Promise.allSettled([
+    evaluateAlerts(services, plantId),
+    updateWidget(services),
+  ]);
 }

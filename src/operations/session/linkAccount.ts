@@ -1,11 +1,15 @@
 import { accountRepository } from '@/database/accountRepository';
-import { deleteHiddenPlants, savePlants } from '@/database/plantRepository';
+import {
+  deleteHiddenPlants,
+  listStoredPlantIds,
+  savePlants,
+} from '@/database/plantRepository';
 import type { Credentials } from '@/types/account';
 import type { Services } from '@/types/services';
 
 import { SESSION_LOCK } from './callCloud';
 import { runCloudRequest } from './runCloudRequest';
-import { saveTokens } from './secrets';
+import { deleteSupplierKeys, saveTokens } from './secrets';
 
 /**
  * Stores nothing unless both the sign-in and the plant list succeed. Linking
@@ -33,6 +37,10 @@ export async function linkAccount(
     await saveTokens(services, tokens);
     await savePlants(database, plants);
     if (previousAccount?.id !== id) {
+      const hiddenIds = (await listStoredPlantIds(database)).filter(
+        plantId => !plants.some(plant => plant.id === plantId),
+      );
+      await deleteSupplierKeys(services, hiddenIds);
       await deleteHiddenPlants(database);
     }
     await accountRepository.set(database, {

@@ -55,6 +55,15 @@ export async function saveTokens(
   await saveSecret(services, 'accessToken', tokens.accessToken);
 }
 
+export async function deleteSupplierKeys(
+  services: Services,
+  plantIds: string[],
+): Promise<void> {
+  for (const plantId of plantIds) {
+    await deleteSecret(services, getSupplierKeyName(plantId));
+  }
+}
+
 export async function deleteTokens(services: Services): Promise<void> {
   await deleteSecret(services, 'accessToken');
   await deleteSecret(services, 'refreshToken');

@@ -1,0 +1,37 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { setOverride } from '@/operations/control/setOverride';
+import { recordSuccessfulSave } from '@/operations/pro/recordSuccessfulSave';
+import type { OverrideChange } from '@/types/control';
+
+import { useNotificationPermission } from './useNotificationPermission';
+import { useOperation } from './useOperation';
+import { usePlant } from './usePlant';
+import { usePullToRefresh } from './usePullToRefresh';
+import { useServices } from './useServices';
+
+/** Sends a toggle's change to the active plant. */
+export function useOverrideChange(): UseMutationResult<
+  void,
+  Error,
+  OverrideChange
+> {
+  const services = useServices();
+  const plantId = usePlant().id;
+  const { requestPermission } = useNotificationPermission();
+  const { refresh } = usePullToRefresh();
+  return useOperation(
+    (_, change: OverrideChange) => setOverride(services, plantId, change),
+    {
+      onSuccess: (_, change) => {
+        refresh();
+        // At most one system prompt: a toggle that is off needs its reminder.
+        if (change.isOn) {
+          void recordSuccessfulSave(services);
+        } else {
+          requestPermission();
+        }
+      },
+    },
+  );
+}

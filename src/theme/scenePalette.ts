@@ -1,0 +1,36 @@
+/** The materials of the house illustration. */
+export const LIGHT_SCENE = {
+  ground: '#E1E9E5',
+  shadow: '#CFDAD5',
+  frontWall: '#FFFFFF',
+  sideWall: '#DCE4E9',
+  roof: '#43535F',
+  roofEdge: '#2C3841',
+  panel: '#1F4C8A',
+  panelLine: '#7FAAE0',
+  window: '#B9DCF8',
+  casing: '#2F3B44',
+  casingSide: '#1B252C',
+  emptyCell: '#667580',
+  fullCell: '#2BD394',
+  foliage: '#7FC7A4',
+  foliageShade: '#5DB08A',
+};
+
+export const DARK_SCENE: typeof LIGHT_SCENE = {
+  ground: '#151E24',
+  shadow: '#10171C',
+  frontWall: '#33424D',
+  sideWall: '#26333C',
+  roof: '#1B252C',
+  roofEdge: '#475864',
+  panel: '#1E3E66',
+  panelLine: '#4C7DB8',
+  window: '#FFD9A0',
+  casing: '#E6ECEF',
+  casingSide: '#AEBAC2',
+  emptyCell: '#B4C0C8',
+  fullCell: '#14A870',
+  foliage: '#25584A',
+  foliageShade: '#1C4439',
+};

@@ -35,7 +35,7 @@ export interface SystemModeHistory {
   /** Writes that no read has shown yet, oldest first. */
   pendingWrites: SystemModeWrite[];
   /** Recent writes that were shown or overtaken, oldest first. */
-  pastWrites: SystemModeWrite[];
+  pastWrites: (SystemModeWrite & { wasShown: boolean })[];
 }
 
 export interface ChargeBaseline {
@@ -43,6 +43,10 @@ export interface ChargeBaseline {
   currentA: number;
   /** When the app last wrote the charge current. */
   sentAt: Timestamp;
+  /** That write was to lift a block that a read had shown. */
+  isRelease: boolean;
+  /** The last read showed a current above 0. */
+  wasLastOn: boolean;
 }
 
 /** What the Sunsynk client stores, before each write, to undo an override. */

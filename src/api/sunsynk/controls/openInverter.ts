@@ -28,18 +28,28 @@ export interface OpenInverter {
   write(group: WireSettings, update: OverrideBaseline): Promise<void>;
 }
 
-/** Any current above 0 is the owner's. It is kept while a write can still land. */
+/**
+ * Any current above 0 is the owner's. The baseline ends once no write can land,
+ * unless the inverter may hold the app's own block.
+ */
 function updateChargeBaseline(
   baseline: ChargeBaseline | undefined,
   currentA: number | undefined,
   now: Timestamp,
 ): ChargeBaseline | undefined {
-  if (!baseline || !currentA) {
-    return baseline;
+  if (!baseline) {
+    return undefined;
   }
-  return canStillLand(baseline.sentAt, now)
-    ? { ...baseline, currentA }
-    : undefined;
+  const isOn = currentA !== 0;
+  const isLifted = isOn || (baseline.isRelease && baseline.wasLastOn);
+  if (isLifted && !canStillLand(baseline.sentAt, now)) {
+    return undefined;
+  }
+  return {
+    ...baseline,
+    currentA: currentA || baseline.currentA,
+    wasLastOn: isOn,
+  };
 }
 
 /** After any other failure, the cloud may have queued the write. */

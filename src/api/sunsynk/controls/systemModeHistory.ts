@@ -17,6 +17,7 @@ import { canStillLand, CONFIRMATION_TIMEOUT_MS } from './timing';
 function matchRead(
   history: SystemModeHistory,
   values: SystemMode,
+  now: Timestamp,
 ): { source?: SystemModeState; landedCount: number } {
   const getDistance = (state: SystemModeState): number =>
     countDifferences(state.inverterValues, values);
@@ -24,11 +25,14 @@ function matchRead(
   const distances = candidates.map(getDistance);
   const minDistance = Math.min(...distances);
 
-  const overtakenWrite = history.pastWrites.findLast(
-    write => getDistance(write) === 0,
+  // An overtaken write may have landed at any time since the last read.
+  const pastWrite = history.pastWrites.findLast(
+    write =>
+      getDistance(write) === 0 &&
+      (!write.wasShown || canStillLand(write.sentAt, now)),
   );
-  if (minDistance > 0 && overtakenWrite) {
-    return { source: overtakenWrite, landedCount: 0 };
+  if (minDistance > 0 && pastWrite) {
+    return { source: pastWrite, landedCount: 0 };
   }
   // Of several equal states, the newest has the owner's latest values, but only
   // the oldest proves anything: the writes after it may still be on their way.
@@ -47,7 +51,7 @@ export function recordRead(
     const observed = deriveState(values, undefined);
     return { observed, pendingWrites: [], pastWrites: [] };
   }
-  const { source, landedCount } = matchRead(history, values);
+  const { source, landedCount } = matchRead(history, values, now);
   const isRecent = ({ sentAt }: SystemModeWrite): boolean =>
     canStillLand(sentAt, now);
   return {
@@ -55,7 +59,12 @@ export function recordRead(
     pendingWrites: history.pendingWrites.slice(landedCount).filter(isRecent),
     pastWrites: [
       ...history.pastWrites,
-      ...history.pendingWrites.slice(0, landedCount),
+      ...history.pendingWrites
+        .slice(0, landedCount)
+        .map((write, index) => ({
+          ...write,
+          wasShown: index === landedCount - 1,
+        })),
     ].filter(isRecent),
   };
 }

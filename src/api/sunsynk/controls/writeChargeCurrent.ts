@@ -37,5 +37,12 @@ export async function writeChargeCurrent(
   const group = createGroupBody(BATTERY_KEYS, settings.wire, {
     batteryMaxCurrentCharge: change.isOn ? currentA : 0,
   });
-  await inverter.write(group, { charge: { currentA, sentAt: clock.now() } });
+  await inverter.write(group, {
+    charge: {
+      currentA,
+      sentAt: clock.now(),
+      isRelease: change.isOn && !isCurrentlyOn,
+      wasLastOn: isCurrentlyOn,
+    },
+  });
 }

@@ -16,23 +16,25 @@ export interface UnitValues {
 
 export type UnitShare = PowerFlow & { batteryKwh: number };
 
-/** A slave's figure for a shared battery can be wrong, so the master's BMS counts. */
-function getBatteryShareW(unit: UnitValues, units: UnitValues[]): number {
-  const isMirror = ({ battery, role }: UnitValues): boolean =>
-    isBatteryMirrored(battery, role);
-  const getMeasuredW = ({ battery, role }: UnitValues): number | undefined =>
-    role === 'master' ? getBankPowerW(battery) : undefined;
+function isMirror({ battery, role }: UnitValues): boolean {
+  return isBatteryMirrored(battery, role);
+}
 
-  if (!units.some(isMirror)) {
+/**
+ * A slave's figure for a shared battery can be wrong, so the master's BMS
+ * stands for the whole bank. Without a BMS, each unit's own figure counts.
+ */
+function getBatteryShareW(unit: UnitValues, units: UnitValues[]): number {
+  const lacksBms = units.some(
+    ({ battery, role }) => role === 'master' && !battery?.bmsVolt,
+  );
+  if (lacksBms || !units.some(isMirror)) {
     return unit.flow.batteryW;
   }
-  if (
-    isMirror(unit) &&
-    units.some(other => getMeasuredW(other) !== undefined)
-  ) {
+  if (isMirror(unit)) {
     return 0;
   }
-  return getMeasuredW(unit) ?? unit.flow.batteryW;
+  return getBankPowerW(unit.battery) ?? unit.flow.batteryW;
 }
 
 /** The current transformer measures the whole site, so one inverter reports it. */
@@ -49,13 +51,13 @@ function getGridShareW(unit: UnitValues, units: UnitValues[]): number {
 /**
  * Returns the part of the plant's flow that `unit` stands for, so that the
  * shares of `units` can be summed. An offline unit repeats its last values, so
- * it stands in for no unit that is online.
+ * it does not report the meter for a unit that is online.
  */
 export function getUnitShare(unit: UnitValues, units: UnitValues[]): UnitShare {
   const peers = units.filter(({ isOffline }) => isOffline === unit.isOffline);
   return {
     ...unit.flow,
-    batteryW: getBatteryShareW(unit, peers),
+    batteryW: getBatteryShareW(unit, units),
     gridW: getGridShareW(unit, peers),
     batteryKwh: getOwnBatteryKwh(unit.battery, unit.role),
   };

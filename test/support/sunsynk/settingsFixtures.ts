@@ -10,7 +10,7 @@ export interface SettingsOptions {
   changes?: Settings;
 }
 
-const TABLE = [
+export const OWNER_TABLE = [
   { start: '00:00', soc: 20, powerW: 3000 },
   { start: '00:30', soc: 100, powerW: 3600, isCharge: true },
   { start: '05:30', soc: 25, powerW: 2800 },
@@ -94,22 +94,25 @@ function createSlotSettings(
   hasMixedTypes: boolean,
 ): Settings {
   const settings: Settings = {};
-  TABLE.forEach(({ start, soc, powerW, isCharge, isSell }, arrayIndex) => {
-    const index = arrayIndex + 1;
-    const isNative = hasMixedTypes && index % 2 === 1;
-    const encode = (value: number | boolean) => (isNative ? value : `${value}`);
-    settings[`sellTime${index}`] = isNative ? start.replace(/^0/, '') : start;
-    settings[`sellTime${index}Pac`] = encode(powerW);
-    settings[`sellTime${index}Volt`] = '49';
-    settings[`cap${index}`] = encode(soc);
-    settings[`time${index}on`] = encode(isCharge ?? false);
-    settings[`genTime${index}on`] = encode(false);
-    if (sellFlagStyle === 'En') {
-      settings[`sellTime${index}En`] = encode(isSell ? 1 : 0);
-    } else if (sellFlagStyle === 'on') {
-      settings[`sellTime${index}on`] = encode(isSell ?? false);
-    }
-  });
+  OWNER_TABLE.forEach(
+    ({ start, soc, powerW, isCharge, isSell }, arrayIndex) => {
+      const index = arrayIndex + 1;
+      const isNative = hasMixedTypes && index % 2 === 1;
+      const encode = (value: number | boolean) =>
+        isNative ? value : `${value}`;
+      settings[`sellTime${index}`] = isNative ? start.replace(/^0/, '') : start;
+      settings[`sellTime${index}Pac`] = encode(powerW);
+      settings[`sellTime${index}Volt`] = '49';
+      settings[`cap${index}`] = encode(soc);
+      settings[`time${index}on`] = encode(isCharge ?? false);
+      settings[`genTime${index}on`] = encode(false);
+      if (sellFlagStyle === 'En') {
+        settings[`sellTime${index}En`] = encode(isSell ? 1 : 0);
+      } else if (sellFlagStyle === 'on') {
+        settings[`sellTime${index}on`] = encode(isSell ?? false);
+      }
+    },
+  );
   return settings;
 }
 

@@ -143,7 +143,7 @@ describe('confirmation', () => {
   });
 
   it("attributes a block to the owner when only the write's reply was lost", async () => {
-    context.server.setFault(limitToPath('/set', 'lostReply'));
+    context.server.setFault(limitToPath('2405010001/set', 'lostReply'));
     await toggle('export', false).catch(() => {});
 
     expect((await refresh()).blocks.export?.source).toBe('owner');

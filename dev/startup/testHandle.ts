@@ -1,4 +1,5 @@
 import type { AppServices } from '@/createServices';
+import { addAlertEvents } from '@/database/alertEventRepository';
 import {
   createAppRepository,
   createPlantRepository,
@@ -11,6 +12,7 @@ import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
 
 /** What a browser test can call inside the page to set up a state. */
 export const operations = {
+  addAlertEvents,
   applyScenario,
   createAppRepository,
   createPlantRepository,

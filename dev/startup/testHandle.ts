@@ -4,6 +4,7 @@ import {
   createAppRepository,
   createPlantRepository,
 } from '@/database/createRepository';
+import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
 import { refreshControls } from '@/operations/control/refreshControls';
 import { setOverride } from '@/operations/control/setOverride';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
@@ -18,6 +19,7 @@ export const operations = {
   createPlantRepository,
   refreshControls,
   refreshSnapshot,
+  runPeriodicCheck,
   setOverride,
 };
 

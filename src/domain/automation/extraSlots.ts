@@ -1,4 +1,4 @@
-import { number, object, string } from 'yup';
+import { number, object } from 'yup';
 
 import type { DispatchSlot } from '@/types/tariff';
 import type {
@@ -11,6 +11,7 @@ import { HOUR_MS } from '@/utils/duration';
 import { listFieldIssues } from '@/utils/listFieldIssues';
 import { addDays, toPlantMoment } from '@/utils/plantTime';
 
+import { timeSchema } from '../rules/validateRule';
 import { priceSchema } from '../tariff/validateBands';
 
 export const MAX_OWNER_SLOT_COUNT = 10;
@@ -34,10 +35,6 @@ export interface ExtraSlotIssue {
     | 'tooLong'
     | 'ended';
 }
-
-const timeSchema = string()
-  .required('required')
-  .matches(/^([01]\d|2[0-3]):[0-5][05]$/, 'notFiveMinuteStep');
 
 const entrySchema = object({
   start: timeSchema,

@@ -20,7 +20,7 @@ export const RULE_ACTIONS: RuleAction[] = [
   'allowExport',
 ];
 
-const timeSchema = string()
+export const timeSchema = string()
   .required('required')
   .matches(/^([01]\d|2[0-3]):[0-5][05]$/, 'notFiveMinuteStep');
 

@@ -1,0 +1,5 @@
+import type { AutomationRecords } from '@/types/automation';
+
+export interface AutomationProps {
+  records: AutomationRecords;
+}

@@ -1,0 +1,117 @@
+import type { PlanPoint } from '@/types/plan';
+import { formatPrice } from '@/utils/format';
+
+/** The bands of the chart, from top to bottom. */
+export const SOC_TOP = 18;
+export const SOC_BOTTOM = 108;
+export const BAR_TOP = 128;
+export const BAR_BOTTOM = 164;
+
+const MIN_BAR_HEIGHT = 3;
+const LABEL_HEIGHT = 16;
+export const LABEL_WIDTH = 44;
+
+export interface ChartLabel {
+  text: string;
+  /** The centre of the text. */
+  x: number;
+  top: number;
+  action?: PlanPoint['action'];
+}
+
+export interface ChartScale {
+  stepWidth: number;
+  /** Returns the centre of the half hour at `index`. */
+  getX(index: number): number;
+  getSocY(soc: number): number;
+  getBarY(priceP: number): number;
+}
+
+export function createScale(points: PlanPoint[], width: number): ChartScale {
+  const stepWidth = width / points.length;
+  const maxPriceP = Math.max(1, ...points.map(point => point.importP ?? 0));
+  return {
+    stepWidth,
+    getX: index => (index + 0.5) * stepWidth,
+    getSocY: soc => SOC_BOTTOM - (soc / 100) * (SOC_BOTTOM - SOC_TOP),
+    getBarY: priceP =>
+      BAR_BOTTOM -
+      Math.max(MIN_BAR_HEIGHT, (priceP / maxPriceP) * (BAR_BOTTOM - BAR_TOP)),
+  };
+}
+
+export function isTrade({ action }: PlanPoint): boolean {
+  return action === 'charge' || action === 'sell';
+}
+
+interface Trade {
+  point: PlanPoint;
+  firstIndex: number;
+  lastIndex: number;
+}
+
+/** Returns each unbroken run of charging or selling. */
+function listTrades(points: PlanPoint[]): Trade[] {
+  const trades: Trade[] = [];
+  points.forEach((point, index) => {
+    const trade = trades.at(-1);
+    if (trade?.lastIndex === index - 1 && trade.point.action === point.action) {
+      trade.lastIndex = index;
+    } else if (isTrade(point)) {
+      trades.push({ point, firstIndex: index, lastIndex: index });
+    }
+  });
+  return trades;
+}
+
+/** Keeps the first of any labels that would overlap. */
+function omitOverlaps(labels: ChartLabel[]): ChartLabel[] {
+  const kept: ChartLabel[] = [];
+  for (const label of labels) {
+    const isOverlapping = kept.some(
+      ({ x, top }) =>
+        Math.abs(x - label.x) < LABEL_WIDTH &&
+        Math.abs(top - label.top) < LABEL_HEIGHT,
+    );
+    if (!isOverlapping) {
+      kept.push(label);
+    }
+  }
+  return kept;
+}
+
+/** Labels the first SOC, the SOC after each charge, and each trade's price. */
+export function listChartLabels(
+  points: PlanPoint[],
+  scale: ChartScale,
+): ChartLabel[] {
+  const trades = listTrades(points);
+  const chargeEndIndexes = trades
+    .filter(({ point }) => point.action === 'charge')
+    .map(({ lastIndex }) => lastIndex + 1);
+  const socLabels = [0, ...chargeEndIndexes].flatMap(index => {
+    const nearbySocs = points
+      .slice(Math.max(0, index - 2), index + 4)
+      .map(({ soc }) => soc);
+    const point = points[index];
+    return point
+      ? {
+          text: `${Math.round(point.soc)}%`,
+          x: scale.getX(index),
+          top: scale.getSocY(Math.max(...nearbySocs)) - LABEL_HEIGHT - 2,
+        }
+      : [];
+  });
+  const priceLabels = trades.flatMap(({ point, firstIndex, lastIndex }) => {
+    const priceP = point.action === 'sell' ? point.exportP : point.importP;
+    return priceP === undefined
+      ? []
+      : {
+          text: formatPrice(priceP),
+          x: scale.getX((firstIndex + lastIndex) / 2),
+          top: BAR_TOP - LABEL_HEIGHT,
+          action: point.action,
+        };
+  });
+  return omitOverlaps([...socLabels, ...priceLabels]);
+}

@@ -12,7 +12,7 @@ test('the test login', async ({ app, page }) => {
 test('the simulator panel', async ({ app, page }) => {
   await app.open();
   await page.getByRole('button', { name: 'Open simulator' }).click();
-  for (const name of ['Home', 'Cloud']) {
+  for (const name of ['Home', 'Cloud', 'Pro', 'Checks']) {
     await page.getByRole('radio', { name, exact: true }).click();
     await captureScreen(page, `simulator-${name.toLowerCase()}`, {
       isTall: true,

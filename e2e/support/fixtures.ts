@@ -48,11 +48,7 @@ function interceptStart(): void {
 
 function createAppDriver(page: Page): AppDriver {
   const run: AppDriver['run'] = async (task, input) => {
-    const handle = await page.waitForFunction(
-      () => globalThis.sunslot?.handle,
-      undefined,
-      { timeout: 0 },
-    );
+    const handle = await page.waitForFunction(() => globalThis.sunslot?.handle);
     // Playwright's types cannot unbox a generic `Input`.
     return handle.evaluate(task as PageTask<never, unknown> as never, input);
   };

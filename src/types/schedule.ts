@@ -16,6 +16,13 @@ export interface ScheduleSlot {
   sell: boolean;
 }
 
+/** The owner's unsaved edits. */
+export interface ScheduleDraft {
+  slots: ScheduleSlot[];
+  /** The inverter's table when the owner last saw it. */
+  baseSlots: ScheduleSlot[];
+}
+
 /** What the inverter accepts in a slot. */
 export interface ScheduleLimits {
   minSoc: number;

@@ -10,10 +10,12 @@ export function toMinuteOfDay(time: ClockTime): number {
 
 /** Wraps any minute count, including a negative one, into one day. */
 export function wrapMinuteOfDay(minuteCount: number): number {
+  'worklet';
   return ((minuteCount % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 export function toClockTime(minuteCount: number): ClockTime {
+  'worklet';
   const minuteOfDay = wrapMinuteOfDay(minuteCount);
   const hours = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
   const minutes = minuteOfDay % MINUTES_PER_HOUR;

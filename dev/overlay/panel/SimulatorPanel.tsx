@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 
+import { ChecksSection } from './ChecksSection';
 import { CloudSection } from './CloudSection';
 import { HomeSection } from './HomeSection';
 import { ProSection } from './ProSection';
@@ -14,6 +15,7 @@ const SECTIONS = {
   Home: HomeSection,
   Cloud: CloudSection,
   Pro: ProSection,
+  Checks: ChecksSection,
 };
 
 type SectionName = keyof typeof SECTIONS;

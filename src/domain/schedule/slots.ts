@@ -52,3 +52,21 @@ export function getSlotAction(slot: ScheduleSlot): PlanAction {
   }
   return slot.sell ? 'sell' : 'selfUse';
 }
+
+/** Returns the slots in the order in which they start, with their indexes. */
+export function orderByStart(slots: ScheduleSlot[]): ScheduleSlot[] {
+  return [...slots].sort(
+    (first, second) =>
+      toMinuteOfDay(first.start) - toMinuteOfDay(second.start) ||
+      first.index - second.index,
+  );
+}
+
+export function replaceSlot(
+  slots: ScheduleSlot[],
+  replacement: ScheduleSlot,
+): ScheduleSlot[] {
+  return slots.map(slot =>
+    slot.index === replacement.index ? replacement : slot,
+  );
+}

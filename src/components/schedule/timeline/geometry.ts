@@ -1,0 +1,55 @@
+import { MIN_TARGET_SIZE } from '@/theme/metrics';
+import { MINUTES_PER_DAY } from '@/utils/clockTime';
+
+export const CHART_HEIGHT = 104;
+
+/** The least distance between the centres of two handles. */
+const HANDLE_SPACING = 30;
+
+export interface HandleLayout {
+  /** Where the slot starts on the chart. */
+  boundaryX: number;
+  /** The handle's centre, moved aside when its neighbours leave no room. */
+  handleX: number;
+  /** The touch target, which overlaps no other. */
+  targetLeft: number;
+  targetWidth: number;
+}
+
+export function toChartX(minuteOfDay: number, chartWidth: number): number {
+  'worklet';
+  return (minuteOfDay / MINUTES_PER_DAY) * chartWidth;
+}
+
+function spreadHandles(boundaryXs: number[], chartWidth: number): number[] {
+  'worklet';
+  let previousX = -Infinity;
+  return boundaryXs.map((boundaryX, position) => {
+    const followerCount = boundaryXs.length - 1 - position;
+    previousX = Math.min(
+      Math.max(boundaryX, previousX + HANDLE_SPACING),
+      chartWidth - followerCount * HANDLE_SPACING,
+    );
+    return previousX;
+  });
+}
+
+export function getHandleLayout(
+  startMinutes: number[],
+  position: number,
+  chartWidth: number,
+): HandleLayout {
+  'worklet';
+  const boundaryXs = startMinutes.map(minute => toChartX(minute, chartWidth));
+  const handleXs = spreadHandles(boundaryXs, chartWidth);
+  const handleX = handleXs[position] ?? 0;
+  const getReach = (neighbourX = Infinity): number =>
+    Math.min(MIN_TARGET_SIZE, Math.abs(neighbourX - handleX)) / 2;
+  const leftReach = getReach(handleXs[position - 1]);
+  return {
+    boundaryX: boundaryXs[position] ?? 0,
+    handleX,
+    targetLeft: handleX - leftReach,
+    targetWidth: leftReach + getReach(handleXs[position + 1]),
+  };
+}

@@ -4,9 +4,12 @@ import {
   createAppRepository,
   createPlantRepository,
 } from '@/database/createRepository';
+import { startAutomation } from '@/operations/automation/changeAutomation';
+import { replan } from '@/operations/automation/replan';
 import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
 import { refreshControls } from '@/operations/control/refreshControls';
 import { setOverride } from '@/operations/control/setOverride';
+import { refreshPlants } from '@/operations/plants/refreshPlants';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
 import { applyScenario } from '@dev/applyScenario';
 import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
@@ -18,9 +21,12 @@ export const operations = {
   createAppRepository,
   createPlantRepository,
   refreshControls,
+  refreshPlants,
   refreshSnapshot,
+  replan,
   runPeriodicCheck,
   setOverride,
+  startAutomation,
 };
 
 export interface TestHandle {

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { SyncNotice } from '@/components/statistics/SyncNotice';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { SyncNotice } from '@/components/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { MONTHS_PER_PAGE } from '@/domain/reports/reportMonths';
 import { toCalendarMonth } from '@/domain/statistics/calendar';
 import { useReportPage } from '@/hooks/useReportPage';
 import { useToday } from '@/hooks/useToday';
+import { GUTTER } from '@/theme/metrics';
 
 import { MonthList } from './MonthList';
 import { YearOverview } from './YearOverview';
@@ -22,9 +26,13 @@ export function ReportIndex(): ReactElement {
   if (page && page.stats.length > 0) {
     return (
       <>
-        <SyncNotice sync={sync} />
+        <OfflineNotice />
+        <SyncNotice error={sync.error} onRetry={sync.retry} />
         <YearOverview newestMonth={currentMonth} stats={page.stats} />
-        <SectionTitle title={t('reports.monthly')} />
+        <View style={styles.columnTitles}>
+          <SectionTitle title={t('reports.monthly')} />
+          <Text variant="caption">{t('statistics.selfPowered.title')}</Text>
+        </View>
         <MonthList newestMonth={currentMonth} />
       </>
     );
@@ -52,3 +60,13 @@ export function ReportIndex(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columnTitles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingRight: GUTTER,
+  },
+});

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { ChartsSkeleton } from '@/components/statistics/ChartsSkeleton';
 import { EnergyCharts } from '@/components/statistics/EnergyCharts';
 import { SelfPoweredCard } from '@/components/statistics/SelfPoweredCard';
-import { SyncNotice } from '@/components/statistics/SyncNotice';
+import { SyncNotice } from '@/components/SyncNotice';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -35,7 +36,8 @@ export function ReportSummary({
   const bestDay = findBestBucket(energy.buckets);
   return (
     <>
-      <SyncNotice sync={sync} />
+      <OfflineNotice />
+      <SyncNotice error={sync.error} onRetry={sync.retry} />
       {coverage && (
         <Notice
           icon="calendar-clock-outline"

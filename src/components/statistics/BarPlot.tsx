@@ -30,7 +30,7 @@ export function BarPlot({
   return (
     <Svg width={width} height={height}>
       <Path
-        d={`M0 0.5H${width}M0 ${height / 2}H${width}`}
+        d={`M0 0.5H${width}M0 ${height / 2}H${width}M0 ${height - 0.5}H${width}`}
         stroke={colors.outlineVariant}
       />
       {hasSelection && (

@@ -44,7 +44,9 @@ export function ChartCard({
               />
               <View style={styles.detail}>
                 {selectedGroup ? (
-                  <Text variant="small">{selectedGroup.label}</Text>
+                  <Text variant="small" color="onSurfaceVariant">
+                    {selectedGroup.label}
+                  </Text>
                 ) : (
                   changePercent !== undefined && (
                     <ChangeLabel changePercent={changePercent} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { SyncNotice } from '@/components/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Footnote } from '@/components/ui/Footnote';
@@ -16,7 +18,6 @@ import { ChartsSkeleton } from './ChartsSkeleton';
 import { describeComparison } from './describePeriod';
 import { EnergyCharts } from './EnergyCharts';
 import { SelfPoweredCard } from './SelfPoweredCard';
-import { SyncNotice } from './SyncNotice';
 
 export function PeriodStatistics({
   selection,
@@ -61,7 +62,8 @@ export function PeriodStatistics({
     .join(' ');
   return (
     <>
-      <SyncNotice sync={sync} />
+      <OfflineNotice />
+      <SyncNotice error={sync.error} onRetry={sync.retry} />
       <SelfPoweredCard totals={energy.totals} />
       <EnergyCharts
         key={`${period.kind}:${period.firstDate}`}

@@ -11,7 +11,7 @@ export interface ChartGroup {
   totals: EnergyTotals;
 }
 
-const HOUR_TICKS = ['00:00', '06:00', '12:00', '18:00'];
+const HOUR_TICKS = ['06:00', '12:00', '18:00'];
 const DAYS_PER_TICK = 7;
 
 function getLabels(

@@ -43,7 +43,7 @@ h2 { font-size: 15px; letter-spacing: -0.2px; }
 .daily { padding-top: 36px; page-break-before: always; }
 .daily h2 { font-size: 20px; }
 table { width: 100%; margin: 12px 0; border-collapse: collapse; table-layout: fixed; font-size: 11px; font-variant-numeric: tabular-nums; }
-th, td { padding: 3.5px 10px; text-align: right; white-space: nowrap; }
+th, td { padding: 4.5px 10px; text-align: right; white-space: nowrap; }
 th:first-child { text-align: left; }
 thead th { padding-bottom: 7px; border-bottom: 1px solid ${COLORS.onSurface}; font-weight: 600; }
 tbody th { font-weight: 400; }

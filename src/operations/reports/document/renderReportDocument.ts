@@ -68,7 +68,6 @@ export function renderReportDocument(
           </section>
           <footer class="caption">
             <p>${t('reports.document.source')}</p>
-            <p>${t('reports.document.selfPoweredNote')}</p>
             <p>${t('reports.document.created', { date })}</p>
           </footer>
         </main>

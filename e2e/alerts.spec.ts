@@ -15,6 +15,13 @@ test('an owner sets a threshold, and the alert opens its plant', async ({
     await expect(page.getByText('Below 40%')).toBeVisible();
   });
 
+  await test.step('a typed load can exceed the slider’s range', async () => {
+    await page.getByRole('button', { name: 'High load' }).click();
+    await page.getByRole('textbox', { name: 'Home load' }).fill('22 kW');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByText('Above 22,000 W')).toBeVisible();
+  });
+
   await test.step('a check finds the other plant’s battery low', async () => {
     await app.run(({ services, fakes, operations }) => {
       fakes.cloud.setSoc('orchard-farm', 35);

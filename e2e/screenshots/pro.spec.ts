@@ -10,6 +10,7 @@ function clickButton(page: Page, name: string) {
 test('the ad', async ({ app, page }) => {
   await app.open();
   await expect(page.getByText('Get Pro')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureScreen(page, 'pro-ad');
 });
 
@@ -64,23 +65,22 @@ test('nothing to restore, and offline', async ({ app, page }) => {
   await captureScreen(page, 'pro-sheet-offline');
 });
 
-test('the tiers in Settings', async ({ app, page }) => {
-  await app.open({ tab: 'Settings' });
-  await expect(page.getByText('Free plan')).toBeVisible();
-  await captureScreen(page, 'pro-settings-free');
-
-  await app.run(({ fakes }) => fakes.billing.setPro(true));
-  await page.reload();
-  await app.openTab('Settings');
-  await expect(page.getByText('Renews on')).toBeVisible();
-  await captureScreen(page, 'pro-settings-active');
-
-  await app.run(({ fakes }) => {
-    fakes.billing.setState({ isRefreshFailing: true });
-    fakes.clock.set('2026-07-19T14:00:00+01:00');
+for (const [state, isPro, now, text] of [
+  ['free', false, '2026-06-17T14:00Z', 'Free plan'],
+  ['active', true, '2026-06-17T14:00Z', 'Renews on'],
+  ['grace', true, '2026-07-19T14:00Z', 'Pro stays on until'],
+] as const) {
+  test(`Settings in the state ${state}`, async ({ app, page }) => {
+    await app.open({
+      isPro,
+      tab: 'Settings',
+      input: now,
+      prepare: ({ fakes }, now) => {
+        fakes.billing.setState({ isRefreshFailing: true });
+        fakes.clock.set(now);
+      },
+    });
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, `pro-settings-${state}`);
   });
-  await page.reload();
-  await app.openTab('Settings');
-  await expect(page.getByText('Pro stays on until')).toBeVisible();
-  await captureScreen(page, 'pro-settings-grace');
-});
+}

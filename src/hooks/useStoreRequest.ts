@@ -1,12 +1,18 @@
+import { useMutationState } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
 import { purchasePro, restorePro } from '@/operations/pro/purchases';
 import type { Services } from '@/types/services';
 
-import { useOperation } from './useOperation';
+import { showErrorToast, useOperation } from './useOperation';
+
+const STORE_MUTATION_KEY = ['store'];
 
 type StoreAction = 'purchase' | 'restore';
 
 export interface StoreRequest {
   start: (action: StoreAction) => void;
+  /** Includes a request that another screen or a closed sheet started. */
   pendingAction: StoreAction | undefined;
   /** The failure of the latest request. */
   error: Error | null;
@@ -25,18 +31,30 @@ async function requestPro(
   return true;
 }
 
-/** A purchase or a restore. The caller shows its failure. */
+/**
+ * A purchase or a restore. The caller shows its failure, unless the caller has
+ * closed by then: a toast shows it instead.
+ */
 export function useStoreRequest(onGranted?: () => void): StoreRequest {
-  const { mutate, isPending, variables, error, data } = useOperation(
-    requestPro,
-    {
-      onSuccess: hasPro => hasPro && onGranted?.(),
-      onError: undefined,
-    },
-  );
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  const { mutate, error, data } = useOperation(requestPro, {
+    mutationKey: STORE_MUTATION_KEY,
+    onSuccess: hasPro => hasPro && onGranted?.(),
+    onError: failure => !isMounted.current && showErrorToast(failure),
+  });
+  const [pendingAction] = useMutationState({
+    filters: { mutationKey: STORE_MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as StoreAction,
+  });
   return {
     start: mutate,
-    pendingAction: isPending ? variables : undefined,
+    pendingAction,
     error,
     hasNothingToRestore: data === false,
   };

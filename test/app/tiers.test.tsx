@@ -1,28 +1,43 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAlertEvents } from '@/database/alertEventRepository';
-import { DAY_MS } from '@/utils/duration';
+import { DAY_MS, sleep } from '@/utils/duration';
 
 import { createAlertEvent, grantNotifications } from '../support/alerts';
+import type { TestContext } from '../support/createTestServices';
 import { pressButton } from '../support/pressButton';
 import { openTab, renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
 
+/** Makes the cached entitlement the slowest read of the launch. */
+function delayEntitlementRead({ services }: TestContext) {
+  const { sql } = services.database;
+  const { getAllAsync } = sql;
+  sql.getAllAsync = async (statement, params) => {
+    await sleep(params.includes('entitlement') ? 200 : 0);
+    return getAllAsync(statement, params);
+  };
+}
+
 describe('the ad', () => {
-  it('is in the free dashboard’s first paint, also offline', async () => {
+  it.each([
+    ['is', false, 1],
+    ['is not', true, 0],
+  ])(
+    '%s in the dashboard’s first paint when isPro is %s',
+    async (_, isPro, expectedCount) => {
+      await renderApp({ isPro, prepare: delayEntitlementRead });
+
+      await screen.findByRole('tab', { name: 'Dashboard' });
+
+      expect(screen.queryAllByTestId('ad-slot')).toHaveLength(expectedCount);
+    },
+  );
+
+  it('shows while offline', async () => {
     await renderApp({ prepare: ({ fakes }) => fakes.network.setOnline(false) });
 
-    await screen.findByRole('tab', { name: 'Dashboard' });
-
-    expect(screen.getByTestId('ad-slot')).toBeOnTheScreen();
-  });
-
-  it('is not in a Pro dashboard’s first paint', async () => {
-    await renderApp({ isPro: true });
-
-    await screen.findByRole('tab', { name: 'Dashboard' });
-
-    expect(screen.queryByTestId('ad-slot')).toBeNull();
+    expect(await screen.findByTestId('ad-slot')).toBeOnTheScreen();
   });
 
   it('goes when Pro starts', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reviewRepository } from '@/database/reviewRepository';
 import { hasPro } from '@/operations/pro/requirePro';
@@ -29,12 +29,12 @@ it('leads with the tapped feature and lists the others', async () => {
 
   await pressButton('Alerts');
 
-  expect(await screen.findByText('Also in Pro')).toBeOnTheScreen();
-  expect(screen.getByText('Know when it needs you')).toBeOnTheScreen();
+  const sheet = within(await screen.findByLabelText('Sunslot Pro'));
+  expect(sheet.getByText('Know when it needs you')).toBeOnTheScreen();
   expect(
-    screen.getByText('Charges and sells at the best prices'),
+    sheet.getByText('Charges and sells at the best prices'),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Low battery, high load and faults')).toBeNull();
+  expect(sheet.queryByText('Low battery, high load and faults')).toBeNull();
 });
 
 it('shows a locked screen with a way back, and does not mount the feature', async () => {
@@ -68,6 +68,26 @@ it('blocks a second request while a purchase is pending', async () => {
   expect(
     screen.getByRole('button', { name: 'Restore purchase' }),
   ).toBeDisabled();
+});
+
+it('still shows a pending purchase when the sheet is opened again', async () => {
+  await renderUpgradeSheet('hang');
+  await pressButton('Upgrade to Pro');
+  await pressButton('Close');
+
+  await pressButton('Unlock with Pro');
+
+  expect(await screen.findByText('Waiting for the store…')).toBeOnTheScreen();
+});
+
+it('reports a purchase that fails after the sheet was closed', async () => {
+  const { fakes } = await renderUpgradeSheet('hang');
+  await pressButton('Upgrade to Pro');
+  await pressButton('Close');
+
+  fakes.billing.setState({ outcome: 'fail' });
+
+  expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
 });
 
 it('continues to the tapped feature after a purchase', async () => {

@@ -90,8 +90,8 @@ export function ProSettingsCard(): ReactElement {
         <Button
           variant="outlined"
           label={t('pro.card.restore')}
-          isBusy={request.pendingAction !== undefined}
-          isDisabled={!hasNetwork}
+          isBusy={request.pendingAction === 'restore'}
+          isDisabled={!hasNetwork || request.pendingAction === 'purchase'}
           onPress={() => request.start('restore')}
           style={styles.action}
         />

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 
+import { getFlowDirection } from '@/domain/dashboard/getFlowDirection';
 import type { ColorName, Palette } from '@/theme/palette';
 import { applyOpacity } from '@/theme/palette';
 import type { PowerUnit } from '@/types/preferences';
@@ -23,7 +24,11 @@ import { createWidgetUrl } from './widgetUrl';
 export const WIDGET_STALE_AFTER_MINUTES = 30;
 
 const CELL_COUNT = 10;
-const IDLE_THRESHOLD_W = 20;
+const BATTERY_STATES = {
+  [-1]: 'discharging',
+  0: 'idle',
+  1: 'charging',
+} as const;
 
 export function getWidgetStaleTime(reading: LiveReading): Timestamp {
   return reading.at + WIDGET_STALE_AFTER_MINUTES * MINUTE_MS;
@@ -42,12 +47,8 @@ function getCellColors(soc: number, color: string): string[] {
 }
 
 function describeBattery({ batteryW }: LiveReading): string {
-  if (Math.abs(batteryW) < IDLE_THRESHOLD_W) {
-    return i18next.t('widget.battery.idle');
-  }
-  return i18next.t(
-    batteryW > 0 ? 'widget.battery.charging' : 'widget.battery.discharging',
-  );
+  const state = BATTERY_STATES[getFlowDirection(batteryW)];
+  return i18next.t(`widget.battery.${state}`);
 }
 
 function describeUpdateTime(

@@ -1,16 +1,19 @@
 import i18next from 'i18next';
 import moment from 'moment';
 
+import { SELL_RESERVE_SOC } from '@/domain/planner/directives';
 import { isSolarBlockRule } from '@/domain/rules/listPhoneDependencies';
 import { ALL_DAYS } from '@/domain/rules/ruleWindow';
+import { MAX_SOC } from '@/domain/schedule/slots';
 import type { Rule } from '@/types/rule';
 
-const FULL_SOC = 100;
 const MIN_DAY_RANGE_LENGTH = 3;
+
+export const WEEKDAYS = [1, 2, 3, 4, 5];
 
 export const DAY_GROUPS = [
   { name: 'everyDay', days: ALL_DAYS },
-  { name: 'weekdays', days: [1, 2, 3, 4, 5] },
+  { name: 'weekdays', days: WEEKDAYS },
   { name: 'weekends', days: [6, 7] },
 ] as const;
 
@@ -61,7 +64,7 @@ function addSocCondition(effect: string, { socAbove, socBelow }: Rule): string {
     : i18next.t('rules.effect.below', { effect, socBelow });
 }
 
-function describeCharge({ socAbove, socBelow = FULL_SOC }: Rule): string {
+function describeCharge({ socAbove, socBelow = MAX_SOC }: Rule): string {
   const effect = i18next.t('rules.effect.forceCharge', { soc: socBelow });
   return socAbove === undefined
     ? effect
@@ -69,7 +72,9 @@ function describeCharge({ socAbove, socBelow = FULL_SOC }: Rule): string {
 }
 
 function describeSale(socAbove: number, socBelow?: number): string {
-  const effect = i18next.t('rules.effect.sell', { soc: socAbove });
+  const effect = i18next.t('rules.effect.sell', {
+    soc: Math.max(socAbove, SELL_RESERVE_SOC),
+  });
   return socBelow === undefined
     ? effect
     : i18next.t('rules.effect.whileBelow', { effect, socBelow });

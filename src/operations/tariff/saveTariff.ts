@@ -1,34 +1,70 @@
 import { tariffRepository } from '@/database/tariffRepository';
+import { mergeSupplierRates } from '@/domain/automation/mergeSupplierRates';
 import type { SupplierLogin } from '@/domain/tariff/supplierLogin';
 import type { TariffInput } from '@/domain/tariff/tariffDraft';
 import { validateBands } from '@/domain/tariff/validateBands';
 import { replan } from '@/operations/automation/replan';
 import { requirePro } from '@/operations/pro/requirePro';
+import { runCloudRequest } from '@/operations/session/runCloudRequest';
 import {
   deleteSecret,
   getSupplierKeyName,
   saveSecret,
 } from '@/operations/session/secrets';
 import type { Services } from '@/types/services';
+import type { Band, SupplierAccount } from '@/types/tariff';
+import { AppError, hasErrorCode } from '@/utils/AppError';
 import { createId } from '@/utils/createId';
+
+function assertValidBands(bands: Band[]): void {
+  const issues = validateBands(bands);
+  if (issues.length > 0) {
+    throw new RangeError(`bands has issues: ${JSON.stringify(issues)}`);
+  }
+}
+
+/** Rejects with `supplierRejected` or `supplierUnreachable`. */
+async function readAccountRates(
+  services: Services,
+  account: SupplierAccount,
+): Promise<Band[]> {
+  const { accounts } = services.tariffFeed;
+  if (!accounts) {
+    throw new RangeError('login requires tariffFeed.accounts');
+  }
+  try {
+    const rates = await runCloudRequest(services, () =>
+      accounts.readRates(account),
+    );
+    assertValidBands(rates);
+    return rates;
+  } catch (cause) {
+    throw hasErrorCode(cause, 'supplierRejected')
+      ? cause
+      : new AppError(
+          'supplierUnreachable',
+          `No valid rates were read for ${account.supplierCode}`,
+          { cause },
+        );
+  }
+}
 
 /** Stores the API key once the supplier accepts it, and takes its rates. */
 async function linkSupplierAccount(
   services: Services,
   plantId: string,
   input: TariffInput,
-  login: SupplierLogin,
+  account: SupplierAccount,
 ): Promise<TariffInput> {
-  const { accounts } = services.tariffFeed;
-  const { supplierCode } = input;
-  if (!accounts || !supplierCode) {
-    throw new RangeError(
-      `login requires tariffFeed.accounts and a supplierCode, received ${supplierCode}`,
-    );
-  }
-  const bands = await accounts.readRates({ ...login, supplierCode });
-  await saveSecret(services, getSupplierKeyName(plantId), login.apiKey);
-  return { ...input, accountNumber: login.accountNumber, bands };
+  const { supplierCode, accountNumber, apiKey } = account;
+  const rates = await readAccountRates(services, account);
+  await saveSecret(services, getSupplierKeyName(plantId), apiKey);
+  const listedBands = services.tariffFeed.getBands(
+    supplierCode,
+    input.regionCode,
+  );
+  const bands = mergeSupplierRates(input.bands, listedBands, rates);
+  return { ...input, accountNumber, bands };
 }
 
 /** Resolves once the tariff is stored, while the new plan is still on its way. */
@@ -39,20 +75,22 @@ export async function saveTariff(
   login?: SupplierLogin,
 ): Promise<void> {
   await requirePro(services);
-  const issues = validateBands(input.bands);
-  if (issues.length > 0) {
-    throw new RangeError(`input.bands has issues: ${JSON.stringify(issues)}`);
-  }
-  const tariff = login
-    ? await linkSupplierAccount(services, plantId, input, login)
-    : input;
+  assertValidBands(input.bands);
+  const { supplierCode } = input;
+  const tariff =
+    login && supplierCode
+      ? await linkSupplierAccount(services, plantId, input, {
+          ...login,
+          supplierCode,
+        })
+      : input;
   if (!tariff.accountNumber) {
     await deleteSecret(services, getSupplierKeyName(plantId));
   }
   await tariffRepository.set(services.database, plantId, {
     ...tariff,
     id: createId(),
-    kind: tariff.supplierCode ? 'supplier' : 'custom',
+    kind: supplierCode ? 'supplier' : 'custom',
   });
   void replan(services, plantId, 'ratesChanged');
 }

@@ -15,8 +15,8 @@ import { showToast } from '@/utils/showToast';
 
 import { RuleActionSection } from './RuleActionSection';
 import { RuleConditionSection } from './RuleConditionSection';
-import { RuleRunNotice } from './RuleRunNotice';
 import { RulePreview } from './RulePreview';
+import { RuleRunNotice } from './RuleRunNotice';
 import { RuleTimeSection } from './RuleTimeSection';
 
 interface RuleFormProps {

@@ -102,6 +102,6 @@ it('asks to choose a plant', () => {
 it('names the plant that has no reading yet', () => {
   expect(format({ ...createWidgetData(), reading: undefined })).toMatchObject({
     title: 'Maple Cottage',
-    message: 'No reading yet. Tap to check',
+    message: 'No reading yet.\nTap to check.',
   });
 });

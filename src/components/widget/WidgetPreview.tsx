@@ -10,7 +10,8 @@ import type {
 
 import { BatteryCells, Label, MetricIcon } from './WidgetPreviewParts';
 
-const WIDGET_PREVIEW_HEIGHT = 158;
+const HEIGHT = 158;
+const WIDTHS: Record<WidgetSize, number> = { small: HEIGHT, medium: 326 };
 
 interface ReadingProps {
   reading: WidgetReading;
@@ -142,14 +143,19 @@ function Message({ message }: { message: WidgetMessage }): ReactElement {
 interface WidgetPreviewProps {
   content: WidgetContent;
   size: WidgetSize;
+  /** A wider widget is scaled down. */
+  maxWidth: number;
 }
 
 /** Mirrors the iOS and Android layouts in src/adapters/widget. */
 export function WidgetPreview({
   content,
   size,
+  maxWidth,
 }: WidgetPreviewProps): ReactElement {
   const Reading = size === 'small' ? SmallReading : MediumReading;
+  const width = WIDTHS[size];
+  const transform = [{ scale: Math.min(1, maxWidth / width) }];
   return (
     <View
       accessible
@@ -157,8 +163,7 @@ export function WidgetPreview({
       aria-label={content.accessibilityLabel}
       style={[
         styles.widget,
-        styles[size],
-        { backgroundColor: content.backgroundColor },
+        { width, transform, backgroundColor: content.backgroundColor },
       ]}
     >
       {content.kind === 'message' ? (
@@ -172,20 +177,18 @@ export function WidgetPreview({
 
 const styles = StyleSheet.create({
   widget: {
-    height: WIDGET_PREVIEW_HEIGHT,
+    height: HEIGHT,
     padding: 14,
     borderRadius: 22,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.2)',
   },
-  small: { width: WIDGET_PREVIEW_HEIGHT },
-  medium: { width: '100%', maxWidth: 338 },
   fill: { flex: 1 },
   column: { flex: 1, justifyContent: 'space-between' },
   columns: { flex: 1, flexDirection: 'row', gap: 14 },
   stack: { gap: 6 },
   metricList: { gap: 2 },
   metricRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  tiles: { minWidth: '46%', gap: 6 },
+  tiles: { flex: 1, gap: 6 },
   tile: {
     flex: 1,
     flexDirection: 'row',

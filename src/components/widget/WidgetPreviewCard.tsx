@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -19,13 +19,15 @@ export function WidgetPreviewCard(): ReactElement {
   const { t } = useTranslation();
   const content = useWidgetContent();
   const [size, setSize] = useState<WidgetSize>('medium');
+  // Less the screen's padding and an equal margin of wallpaper, on both sides.
+  const maxWidth = useWindowDimensions().width - 4 * GUTTER;
   return (
     <>
       {content ? (
         <View style={styles.homeScreen}>
           <Wallpaper />
           <View style={styles.widgetArea}>
-            <WidgetPreview content={content} size={size} />
+            <WidgetPreview content={content} size={size} maxWidth={maxWidth} />
           </View>
         </View>
       ) : (
@@ -54,6 +56,5 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: GUTTER,
   },
 });

@@ -24,6 +24,7 @@ import { createWidgetUrl } from './widgetUrl';
 export const WIDGET_STALE_AFTER_MINUTES = 30;
 
 const CELL_COUNT = 10;
+const METRIC_COLORS = { solar: 'solarFill', home: 'home' } as const;
 const BATTERY_STATES = {
   [-1]: 'discharging',
   0: 'idle',
@@ -116,8 +117,8 @@ function formatReading(
     kind,
     label: i18next.t(`widget.${kind}`),
     value: formatPower(powerW, powerUnit),
-    color: getColor(kind),
-    tileColor: getTint(getColor(kind === 'solar' ? 'solarFill' : kind)),
+    color: getColor(METRIC_COLORS[kind]),
+    tileColor: getTint(getColor(METRIC_COLORS[kind])),
   });
 
   const soc = `${Math.round(reading.soc)}%`;

@@ -75,18 +75,18 @@ function MetricTile({
         ...ROW,
         flex: 1,
         height: 0,
-        flexGap: 8,
-        paddingHorizontal: 10,
+        flexGap: 6,
+        paddingHorizontal: 8,
         borderRadius: 12,
         backgroundColor: metric.tileColor as HexColor,
       }}
     >
-      <Icon kind={metric.kind} size={22} color={metric.color} />
+      <Icon kind={metric.kind} size={20} color={metric.color} />
       <FlexWidget>
         <Label text={metric.label} size={11} color={reading.labelColor} />
         <Label
           text={metric.value}
-          size={17}
+          size={16}
           weight="700"
           color={reading.valueColor}
         />

@@ -8,7 +8,7 @@ import type { WidgetData } from '@/types/widget';
 
 import { AndroidWidgetLayout } from './AndroidWidgetLayout';
 
-const MIN_MEDIUM_WIDTH_DP = 250;
+const MIN_MEDIUM_WIDTH_DP = 270;
 
 /** The owner can resize either widget, so `widthDp` selects the layout. */
 export function renderAndroidWidget(

@@ -89,7 +89,7 @@ export function ProSettingsCard(): ReactElement {
         )}
         <Button
           variant="outlined"
-          label={t('pro.card.restore')}
+          label={t(hasPro ? 'pro.restore' : 'pro.card.restore')}
           isBusy={request.pendingAction === 'restore'}
           isDisabled={!hasNetwork || request.pendingAction === 'purchase'}
           onPress={() => request.start('restore')}

@@ -6,6 +6,7 @@ import type { PurchaseOutcome } from '@dev/fakes/fakeBilling';
 
 import { NOW } from '../support/builders';
 import { pressButton } from '../support/pressButton';
+import type { RenderedApp } from '../support/renderApp';
 import { renderApp } from '../support/renderApp';
 
 function renderUpgradeSheet(outcome: PurchaseOutcome = 'succeed') {
@@ -57,37 +58,43 @@ it('opens the sheet again from the locked screen', async () => {
   expect(await screen.findByText('Also in Pro')).toBeOnTheScreen();
 });
 
-it('blocks a second request while a purchase is pending', async () => {
-  await renderUpgradeSheet('hang');
+describe('while a purchase is pending', () => {
+  let app: RenderedApp;
 
-  await pressButton('Upgrade to Pro');
+  beforeEach(async () => {
+    app = await renderUpgradeSheet('hang');
+    await pressButton('Upgrade to Pro');
+  });
 
-  expect(
-    await screen.findByRole('button', { name: 'Waiting for the store…' }),
-  ).toBeDisabled();
-  expect(
-    screen.getByRole('button', { name: 'Restore purchase' }),
-  ).toBeDisabled();
-});
+  // React Query keeps a timer for a pending mutation, so Jest would not exit.
+  afterEach(() =>
+    act(async () => app.fakes.billing.setState({ outcome: 'succeed' })),
+  );
 
-it('still shows a pending purchase when the sheet is opened again', async () => {
-  await renderUpgradeSheet('hang');
-  await pressButton('Upgrade to Pro');
-  await pressButton('Close');
+  it('blocks a second request', async () => {
+    expect(
+      await screen.findByRole('button', { name: 'Waiting for the store…' }),
+    ).toBeDisabled();
+    expect(
+      screen.getByRole('button', { name: 'Restore purchase' }),
+    ).toBeDisabled();
+  });
 
-  await pressButton('Unlock with Pro');
+  it('still shows it when the sheet is opened again', async () => {
+    await pressButton('Close');
 
-  expect(await screen.findByText('Waiting for the store…')).toBeOnTheScreen();
-});
+    await pressButton('Unlock with Pro');
 
-it('reports a purchase that fails after the sheet was closed', async () => {
-  const { fakes } = await renderUpgradeSheet('hang');
-  await pressButton('Upgrade to Pro');
-  await pressButton('Close');
+    expect(await screen.findByText('Waiting for the store…')).toBeOnTheScreen();
+  });
 
-  fakes.billing.setState({ outcome: 'fail' });
+  it('reports its failure after the sheet was closed', async () => {
+    await pressButton('Close');
 
-  expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
+    app.fakes.billing.setState({ outcome: 'fail' });
+
+    expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
+  });
 });
 
 it('continues to the tapped feature after a purchase', async () => {

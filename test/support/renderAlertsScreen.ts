@@ -1,10 +1,10 @@
 import type { NotificationPermission } from '@/types/notification';
 import { createFakePlant } from '@dev/fakes/cloud/plants';
 
+import type { TestContext } from './createTestServices';
 import { pressButton } from './pressButton';
 import type { RenderedApp } from './renderApp';
 import { renderApp } from './renderApp';
-import type { TestContext } from './createTestServices';
 
 interface AlertsScreenOptions {
   permission?: NotificationPermission;

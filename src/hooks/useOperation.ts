@@ -38,8 +38,6 @@ export function useOperation<Result, Input = void>(
         { queryKey: [DATABASE_QUERY_KEY], type: 'active', stale: true },
         { cancelRefetch: false },
       ),
-    // Inputs can hold a password or an API key.
-    gcTime: 0,
     ...options,
   });
 }

@@ -12,12 +12,17 @@ export type ParsedInput<Value> =
 
 const MAX_INPUT_LENGTH = 32;
 const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
-const GROUPED_PATTERN = /^[-+]?[1-9]\d{0,2}(,\d{3})+$/;
+const GROUPED_PATTERN = /^[-+]?[1-9]\d{0,2}([, ]\d{3})+$/;
 const POINT_GROUPED_PATTERN = /^[-+]?[1-9]\d{0,2}\.\d{3}$/;
-const TIME_PATTERN = /^(\d{1,2})(?:[:.,h]?(\d{2}))?(am|pm)?$/;
+const TIME_PATTERN = /^(\d{1,2})(?:[:.,h ]?(\d{2}))?(am|pm)?$/;
 
+/** A space between digits stays, so that `7 5` is not read as 75. */
 function normalizeText(text: string): string {
-  return text.toLowerCase().replace(/\s/g, '').replace(/[−–]/g, '-');
+  return text
+    .toLowerCase()
+    .replace(/[−–]/g, '-')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d) (?=\d)| /g, (match, digit?: string) => (digit ? match : ''));
 }
 
 function removeSuffix(text: string, suffix: string): string {
@@ -53,7 +58,7 @@ export function parseInteger(text: string, unit = ''): ParsedInput<number> {
     return { fault: 'ambiguousNumber' };
   }
   const input = parseDecimal(
-    GROUPED_PATTERN.test(digits) ? digits.replace(/,/g, '') : digits,
+    GROUPED_PATTERN.test(digits) ? digits.replace(/[, ]/g, '') : digits,
   );
   return input.fault || Number.isInteger(input.value)
     ? input

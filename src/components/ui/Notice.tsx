@@ -46,7 +46,9 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
   const { color } = TONE_STYLES[tone];
-  const backgroundColor = applyOpacity(colors[color], 0.11);
+  // The light theme's warning colour is too dark to tint with.
+  const tint = tone === 'warning' ? colors.solarFill : colors[color];
+  const backgroundColor = applyOpacity(tint, 0.13);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

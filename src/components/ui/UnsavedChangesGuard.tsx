@@ -2,9 +2,8 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the screen closes while `hasChanges` is true. */
 export function UnsavedChangesGuard({
@@ -12,7 +11,6 @@ export function UnsavedChangesGuard({
 }: {
   hasChanges: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -20,17 +18,12 @@ export function UnsavedChangesGuard({
     return null;
   }
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('common.unsaved.title')}
-      message={t('common.unsaved.message')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.unsaved.keep')}
-      onConfirm={() => {
+    <DiscardSheet
+      onDiscard={() => {
         setBlockedAction(undefined);
         navigation.dispatch(blockedAction);
       }}
-      onCancel={() => setBlockedAction(undefined)}
+      onKeep={() => setBlockedAction(undefined)}
     />
   );
 }

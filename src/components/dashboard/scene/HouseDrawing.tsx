@@ -24,7 +24,7 @@ function Sun({ strength }: { strength: number }): ReactElement {
   const { solarFill } = useAppTheme().colors;
   const gradientId = useId();
   return (
-    <G opacity={0.35 + 0.65 * strength}>
+    <G>
       <Defs>
         <RadialGradient id={gradientId}>
           <Stop offset={0} stopColor={solarFill} stopOpacity={0.45} />
@@ -35,7 +35,7 @@ function Sun({ strength }: { strength: number }): ReactElement {
       <Circle
         cx={236}
         cy={104}
-        r={60 + 36 * strength}
+        r={40 + 56 * strength}
         fill={`url(#${gradientId})`}
       />
       <Circle cx={238} cy={92} r={13} fill={solarFill} />

@@ -10,6 +10,10 @@ const BOTTOM_MARGIN = 36;
 /** The header, the toggles, the ad and the tab bar, which must stay on screen. */
 const RESERVED_HEIGHT = 322;
 
+/** The house gets padding only from space that the summary card leaves over. */
+const SUMMARY_HEIGHT = 124;
+const MAX_PADDING = 32;
+
 const MIN_SCALE = 0.62;
 const MAX_SCALE = 1.15;
 
@@ -36,9 +40,13 @@ export function getSceneLayout(
     MIN_SCALE,
     MAX_SCALE,
   );
-  const height = HOUSE_BOUNDS.height * scale + margins;
+  const minHeight = HOUSE_BOUNDS.height * scale + margins;
+  const spareHeight =
+    availableHeight - RESERVED_HEIGHT - SUMMARY_HEIGHT - minHeight;
+  const padding = clamp(spareHeight / 2, 0, MAX_PADDING);
+  const height = minHeight + 2 * padding;
   const offsetX = width / 2 - HOUSE_BOUNDS.centreX * scale;
-  const offsetY = TOP_MARGIN - HOUSE_BOUNDS.top * scale;
+  const offsetY = TOP_MARGIN + padding - HOUSE_BOUNDS.top * scale;
 
   /** Runs from a label straight up or down, then across to the house. */
   const getLeader = (from: [number, number], to: [number, number]): string =>

@@ -84,7 +84,7 @@ export function CloudSection({ fakes, onClose }: SectionProps): ReactElement {
         <ListRow
           icon="key-change"
           title="Return 401 once"
-          description="The app refreshes its token and carries on"
+          description="The app refreshes its token"
           onPress={() => {
             cloud.expireAccessToken();
             onClose();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { findIgnoredStart } from '@/domain/schedule/listScheduleWarnings';
@@ -80,22 +79,8 @@ function SaveStatus({ editor, controls }: SaveBarProps): ReactElement | null {
 
 export function SaveBar({ editor, controls }: SaveBarProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRecentTime } = useFormatters();
   const isRestricted = useWriteRestriction() !== undefined;
-  const { hasEdits, isSaving, saveError, faults } = editor;
-
-  if (!hasEdits && !isSaving && !saveError) {
-    return (
-      <View style={styles.row}>
-        <Icon name="cloud-check-outline" size={18} />
-        <Text variant="caption" style={styles.readTime}>
-          {t('schedule.save.inSync', {
-            time: formatRecentTime(controls.updatedAt),
-          })}
-        </Text>
-      </View>
-    );
-  }
+  const { isSaving, faults } = editor;
   return (
     <>
       <SaveStatus editor={editor} controls={controls} />
@@ -121,13 +106,6 @@ export function SaveBar({ editor, controls }: SaveBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING,
-  },
-  readTime: { flexShrink: 1 },
+  row: { flexDirection: 'row', gap: SPACING },
   save: { flex: 1 },
 });

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ManagedScheduleNotice } from '@/components/automation/ManagedScheduleNotice';
 import { RestrictionNotice } from '@/components/RestrictionNotice';
+import { SyncNotice } from '@/components/SyncNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Footnote } from '@/components/ui/Footnote';
 import { Screen } from '@/components/ui/Screen';
 import { profileRepository } from '@/database/profileRepository';
 import { moveSlotStart } from '@/domain/schedule/moveSlotStart';
 import { replaceSlot } from '@/domain/schedule/slots';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { usePlantRecord } from '@/hooks/useRecord';
 import { useScheduleEditor } from '@/hooks/useScheduleEditor';
 import { useWriteRestriction } from '@/hooks/useWriteRestriction';
-import { describeError } from '@/translations/describeError';
 import type { PlantControls } from '@/types/control';
 import type { ScheduleDraft, ScheduleSlot } from '@/types/schedule';
 import { getMinuteOfDay } from '@/utils/plantTime';
@@ -41,6 +42,7 @@ export function ScheduleEditor({
   readError,
 }: ScheduleEditorProps): ReactElement {
   const { t } = useTranslation();
+  const { formatRecentTime } = useFormatters();
   const { state } = controls;
   const { timeZone, inverterSerials } = usePlant();
   const isParallel = usePlantRecord(profileRepository)?.topology === 'parallel';
@@ -64,19 +66,19 @@ export function ScheduleEditor({
   return (
     <Screen
       header={<ScheduleHeader />}
-      footer={<SaveBar editor={editor} controls={controls} />}
+      footer={
+        (editor.hasEdits || editor.isSaving || editor.saveError) && (
+          <SaveBar editor={editor} controls={controls} />
+        )
+      }
       pullToRefresh={pullToRefresh}
     >
       <RestrictionNotice />
-      {readError && restriction !== 'offline' && (
-        <Notice
-          tone="warning"
-          title={t('schedule.refreshFailed')}
-          message={describeError(readError)}
-          isBusy={pullToRefresh.isRefreshing}
-          action={{ label: t('common.retry'), onPress: pullToRefresh.refresh }}
-        />
-      )}
+      <SyncNotice
+        error={readError}
+        title={t('schedule.refreshFailed')}
+        onRetry={pullToRefresh.refresh}
+      />
       <ManagedScheduleNotice />
       <ScheduleNotices editor={editor} state={state} />
       <ScheduleTimeline
@@ -86,6 +88,11 @@ export function ScheduleEditor({
         }
       />
       <SlotList {...tableProps} {...inverterProps} />
+      <Footnote
+        text={t('schedule.readAt', {
+          time: formatRecentTime(controls.updatedAt),
+        })}
+      />
       {openSlot && (
         <SlotSheet
           {...inverterProps}

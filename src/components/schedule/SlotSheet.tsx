@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { createSlotForm, parseSlotForm } from '@/domain/schedule/parseSlotForm';
 import type { ScheduleSlot } from '@/types/schedule';
@@ -52,14 +52,9 @@ export function SlotSheet({
         <SlotFields {...editorProps} onChange={setForm} />
       </Sheet>
       {isAskingToDiscard && (
-        <ConfirmSheet
-          isDestructive
-          title={t('common.unsaved.title')}
-          message={t('common.unsaved.message')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.unsaved.keep')}
-          onConfirm={onClose}
-          onCancel={() => setIsAskingToDiscard(false)}
+        <DiscardSheet
+          onDiscard={onClose}
+          onKeep={() => setIsAskingToDiscard(false)}
         />
       )}
     </>

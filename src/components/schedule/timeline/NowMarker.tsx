@@ -6,12 +6,18 @@ import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useAppTheme } from '@/theme/themes';
 
-import { CHART_HEIGHT } from './geometry';
+import { CHART_HEIGHT, LABEL_HEIGHT, toBarHeight } from './geometry';
 
 const MARKER_WIDTH = 40;
-const LINE_HEIGHT = CHART_HEIGHT + 4;
+const LINE_HEIGHT = CHART_HEIGHT + 8;
 
-export function NowMarker({ x }: { x: number }): ReactElement {
+interface NowMarkerProps {
+  x: number;
+  /** The line stops above the label of a bar at this SOC. */
+  barSoc: number;
+}
+
+export function NowMarker({ x, barSoc }: NowMarkerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
@@ -28,7 +34,7 @@ export function NowMarker({ x }: { x: number }): ReactElement {
           x1={1}
           x2={1}
           y1={2}
-          y2={LINE_HEIGHT}
+          y2={LINE_HEIGHT - toBarHeight(barSoc) - LABEL_HEIGHT}
           stroke={colors.onSurfaceVariant}
           strokeWidth={1.5}
           strokeDasharray="2 3"

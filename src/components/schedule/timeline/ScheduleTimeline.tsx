@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
-import { orderByStart } from '@/domain/schedule/slots';
+import { findActiveSlot, orderByStart } from '@/domain/schedule/slots';
 import type { ScheduleFault } from '@/domain/schedule/validateSchedule';
 import { GUTTER, SPACING } from '@/theme/metrics';
 import type { ScheduleSlot } from '@/types/schedule';
@@ -62,7 +62,10 @@ export function ScheduleTimeline({
         onLayout={event => setChartWidth(event.nativeEvent.layout.width)}
         style={styles.plot}
       >
-        <NowMarker x={toChartX(minuteOfDay, chartWidth)} />
+        <NowMarker
+          x={toChartX(minuteOfDay, chartWidth)}
+          barSoc={findActiveSlot(slots, minuteOfDay).targetSoc}
+        />
         <View style={styles.bars}>
           {barSlots.map((slot, index) => (
             <SlotBar

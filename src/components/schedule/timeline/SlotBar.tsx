@@ -6,14 +6,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { describeSlot } from '@/components/schedule/describeSlot';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_SOC } from '@/domain/schedule/slots';
 import { applyOpacity } from '@/theme/palette';
 import { useAppTheme } from '@/theme/themes';
 import type { ScheduleSlot } from '@/types/schedule';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
-import { clamp } from '@/utils/math';
 
-import { CHART_HEIGHT, toChartX } from './geometry';
+import { CHART_HEIGHT, LABEL_HEIGHT, toBarHeight, toChartX } from './geometry';
 
 interface SlotBarProps {
   slot: ScheduleSlot;
@@ -27,9 +25,8 @@ interface SlotBarProps {
 
 const BAR_GAP = 2;
 const BAR_RADIUS = 6;
-const LABEL_HEIGHT = 20;
 const LABEL_WIDTH = 40;
-const LABEL_WIDTH_PER_CHARACTER = 10;
+const LABEL_WIDTH_PER_CHARACTER = 9.5;
 
 /** Screen readers skip it, because the slot's row says and does the same. */
 export function SlotBar({
@@ -42,7 +39,6 @@ export function SlotBar({
 }: SlotBarProps): ReactElement {
   const { colors } = useAppTheme();
   const color = colors[hasFault ? 'error' : describeSlot(slot).color];
-  const level = clamp(slot.targetSoc, 0, MAX_SOC) / MAX_SOC;
   const label = `${slot.targetSoc}%`;
   const minLabelledWidth = label.length * LABEL_WIDTH_PER_CHARACTER;
 
@@ -75,6 +71,7 @@ export function SlotBar({
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={1}
+            style={styles.labelText}
           >
             {label}
           </Text>
@@ -83,7 +80,7 @@ export function SlotBar({
           style={[
             styles.level,
             {
-              height: level * (CHART_HEIGHT - LABEL_HEIGHT),
+              height: toBarHeight(slot.targetSoc),
               backgroundColor: color,
             },
           ]}
@@ -102,5 +99,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   label: { width: LABEL_WIDTH, height: LABEL_HEIGHT, alignSelf: 'center' },
+  labelText: { fontSize: 12 },
   level: { borderRadius: BAR_RADIUS },
 });

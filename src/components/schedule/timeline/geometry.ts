@@ -1,7 +1,10 @@
+import { MAX_SOC } from '@/domain/schedule/slots';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
+import { clamp } from '@/utils/math';
 
 export const CHART_HEIGHT = 104;
+export const LABEL_HEIGHT = 20;
 
 /** The least distance between the centres of two handles. */
 const HANDLE_SPACING = 30;
@@ -14,6 +17,11 @@ export interface HandleLayout {
   /** The touch target, which overlaps no other. */
   targetLeft: number;
   targetWidth: number;
+}
+
+/** Leaves room for the label above a full bar. */
+export function toBarHeight(soc: number): number {
+  return (clamp(soc, 0, MAX_SOC) / MAX_SOC) * (CHART_HEIGHT - LABEL_HEIGHT);
 }
 
 export function toChartX(minuteOfDay: number, chartWidth: number): number {

@@ -10,8 +10,8 @@ import { useHasPro } from '@/hooks/useHasPro';
 const FEATURES = [
   { screen: 'Tariff', icon: 'tag-outline', color: 'gridImport' },
   { screen: 'Rules', icon: 'format-list-numbered', color: 'primary' },
-  { screen: 'Alerts', icon: 'bell-outline', color: 'home' },
-  { screen: 'Reports', icon: 'file-chart-outline', color: 'gridExport' },
+  { screen: 'Alerts', icon: 'bell-outline', color: 'error' },
+  { screen: 'Reports', icon: 'file-chart-outline', color: 'solar' },
 ] as const;
 
 export function FeatureSettings(): ReactElement {

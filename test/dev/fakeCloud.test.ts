@@ -93,6 +93,16 @@ describe('the simulated history', () => {
     expect(await readDay(services, '2026-03-29')).toHaveLength(46);
   });
 
+  it('imports under a fifth of the load in May', async () => {
+    const { services } = await createTestServices();
+
+    const days = await readMonth(services, '2026-05');
+
+    expect(sum(days.map(day => day.importKwh!))).toBeLessThan(
+      sum(days.map(day => day.loadKwh!)) / 5,
+    );
+  });
+
   it('starts 14 months ago', async () => {
     const { services } = await createTestServices();
 

@@ -77,7 +77,7 @@ export function createFakeCloud(clock: Clock): FakeCloud {
     }
   };
 
-  return {
+  const cloud: FakeCloud = {
     ...store,
     ...plantControls,
     expireAccessToken: () =>
@@ -92,9 +92,7 @@ export function createFakeCloud(clock: Clock): FakeCloud {
       return writeSchedule + writeOverride;
     },
 
-    get confirmationTimeoutMs() {
-      return getState().confirmationTimeoutMs;
-    },
+    confirmationTimeoutMs: getState().confirmationTimeoutMs,
     signIn: async (credentials, signal) => {
       await receiveCall(store, 'signIn', signal);
       requireTestLogin(credentials);
@@ -161,4 +159,8 @@ export function createFakeCloud(clock: Clock): FakeCloud {
       return createEnergyIntervals(getState(), getPlant(id), date, clock.now());
     },
   };
+  store.subscribeToState(() => {
+    cloud.confirmationTimeoutMs = getState().confirmationTimeoutMs;
+  });
+  return cloud;
 }

@@ -25,6 +25,9 @@ const YEARLY_GAPS: Record<string, [first: number, last: number]> = {
   '11-03': [0, 47],
 };
 
+/** The owner's night charge target in each month, from January. */
+const NIGHT_CHARGE_SOCS = [100, 90, 75, 70, 75, 80, 80, 75, 70, 75, 90, 100];
+
 type Totals = Required<EnergyTotals>;
 
 function createTotals(getKwh: (key: keyof Totals) => number): Totals {
@@ -52,11 +55,16 @@ function toHalfHourTotals({ pvW, loadW, gridW, batteryW }: PowerFlow): Totals {
   return createTotals(key => Math.max(0, watts[key]) / 2000);
 }
 
-/** The past does not change with today's table, toggles and mode. */
-function toPastPlant(plant: FakePlant): FakePlant {
+/** The past follows a seasonal table, whatever today's table, toggles and mode. */
+function toPastPlant(plant: FakePlant, date: CalendarDate): FakePlant {
   const { overrides, mode } = createFakePlant();
-  const { ratedPowerW, supportsSell } = plant.limits;
-  const slots = createUsualSlots(ratedPowerW, supportsSell);
+  const { ratedPowerW, minSoc } = plant.limits;
+  const nightSoc =
+    NIGHT_CHARGE_SOCS[toPlantMoment(date, plant.timeZone).month()];
+  const slots = createUsualSlots(ratedPowerW, false).map(slot => ({
+    ...slot,
+    targetSoc: Math.max(minSoc, slot.gridCharge ? (nightSoc ?? 0) : 0),
+  }));
   return { ...plant, overrides, mode, slots, extraLoadW: 0 };
 }
 
@@ -89,7 +97,7 @@ export function createEnergyIntervals(
   if (end <= day.start || !hasHistory(state, plant, date, now)) {
     return [];
   }
-  const pastPlant = toPastPlant(plant);
+  const pastPlant = toPastPlant(plant, date);
   const intervals = [];
   let level = createWarmUpLevel(day.start);
   for (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ALL_DAYS } from '@/domain/rules/ruleWindow';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TARGET_SIZE, PILL_RADIUS, SPACING } from '@/theme/metrics';
 
@@ -16,9 +17,6 @@ interface DayPickerProps {
   onChange: (days: number[]) => void;
 }
 
-/** Below this window width, seven full-size targets need two rows. */
-const MIN_SINGLE_ROW_WIDTH = 360;
-
 export function DayPicker({
   days,
   isInvalid,
@@ -26,7 +24,8 @@ export function DayPicker({
 }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
+  // In a narrow window, seven full-size targets need two rows.
+  const isNarrow = useIsNarrowWindow();
 
   function toggleDay(toggledDay: number): void {
     onChange(

@@ -12,6 +12,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { listPhoneDependencies } from '@/domain/rules/listPhoneDependencies';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { MIN_TARGET_SIZE, SPACING } from '@/theme/metrics';
 import type { Rule } from '@/types/rule';
@@ -30,7 +31,7 @@ interface RuleCardProps {
   onOpenMenu: () => void;
 }
 
-const HANDLE_DELAY_MS = 100;
+export const DRAG_DELAY_MS = 250;
 
 function RuleStatusTag({ rule }: { rule: Rule }): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export function RuleCard({
 }: RuleCardProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isNarrow = useIsNarrowWindow();
   const drag = useReorderableDrag();
   const sentence = describeRule(rule);
   const { icon, color: actionColor } = RULE_STYLES[rule.action];
@@ -71,10 +73,11 @@ export function RuleCard({
           aria-label={sentence}
           accessibilityHint={t('rules.list.editHint')}
           onPress={onEdit}
+          delayLongPress={DRAG_DELAY_MS}
           onLongPress={isReadOnly ? undefined : startDrag}
           style={[styles.row, styles.fill]}
         >
-          <IconBadge name={icon} color={color} />
+          {!isNarrow && <IconBadge name={icon} color={color} />}
           <Text
             variant="strong"
             color={rule.enabled ? 'onSurface' : 'onSurfaceVariant'}
@@ -113,7 +116,7 @@ export function RuleCard({
         <Touchable
           aria-label={t('rules.list.move', { sentence })}
           disabled={isReadOnly}
-          delayLongPress={HANDLE_DELAY_MS}
+          delayLongPress={DRAG_DELAY_MS}
           onLongPress={startDrag}
           onPress={onOpenMenu}
           style={styles.handle}

@@ -16,10 +16,11 @@ import type { Rule } from '@/types/rule';
 
 import { AutomationOffNotice } from './AutomationOffNotice';
 import { describeRule } from './describeRule';
-import { RuleCard } from './RuleCard';
+import { DRAG_DELAY_MS, RuleCard } from './RuleCard';
 import { RuleMenuSheet } from './RuleMenuSheet';
 
-const DRAG_THRESHOLD = 4;
+/** The library's advice: just after the long press that starts a drag. */
+const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 
 export function RuleList({
   storedRules,
@@ -33,9 +34,9 @@ export function RuleList({
     useRuleActions(storedRules);
   const [menuRule, setMenuRule] = useState<Rule>();
   const overrides = useMemo(() => getRuleOverrides(rules), [rules]);
-  // Only vertical movement drags, so that the swipe to go back still works.
+  // An immediate pan would take over scrolling and the swipe to go back.
   const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
+    Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS),
   );
 
   function editRule({ id }: Rule): void {

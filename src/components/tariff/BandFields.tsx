@@ -10,7 +10,7 @@ import type { BandDraft, BandField } from '@/domain/tariff/bandDraft';
 import { MINUTES_PER_HALF_HOUR } from '@/domain/tariff/halfHours';
 import type { BandIssue } from '@/types/tariff';
 
-import type { PriceField } from './chartLayout';
+import { PRICE_FIELDS } from './chartLayout';
 import { describeFieldIssue, getBandFieldLabel } from './describeTariff';
 
 interface BandFieldsProps {
@@ -21,7 +21,6 @@ interface BandFieldsProps {
   onChange: (band: BandDraft) => void;
 }
 
-const PRICE_FIELDS: PriceField[] = ['importP', 'exportP'];
 const MINUS_PATTERN = /^\s*[-−–]/;
 
 /** The decimal keypad of iOS has no minus key, so a button changes the sign. */

@@ -69,16 +69,6 @@ export function BandSheet({
           />
         </Card>
       )}
-      <BandFields
-        initialBand={initialBand}
-        isNew={isNew}
-        issues={listBandIssues(check.issues, bandIndex)}
-        onChange={nextBand =>
-          onChange({
-            bands: bands.map(other => (other === band ? nextBand : other)),
-          })
-        }
-      />
       {overlap && (
         <Notice
           tone="error"
@@ -90,6 +80,16 @@ export function BandSheet({
           }}
         />
       )}
+      <BandFields
+        initialBand={initialBand}
+        isNew={isNew}
+        issues={listBandIssues(check.issues, bandIndex)}
+        onChange={nextBand =>
+          onChange({
+            bands: bands.map(other => (other === band ? nextBand : other)),
+          })
+        }
+      />
     </Sheet>
   );
 }

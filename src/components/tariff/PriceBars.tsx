@@ -16,10 +16,13 @@ interface PriceBarsProps {
   bestPriceP: number;
 }
 
+export const FAINT_BAR_OPACITY = 0.38;
+
 const BAR_WIDTH_RATIO = 0.7;
 const MIN_BAR_HEIGHT = 3;
 const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 6;
+const MIN_LABEL_WIDTH = 20;
 const LABEL_GAP = 5;
 
 export function PriceBars({
@@ -41,6 +44,9 @@ export function PriceBars({
         const topY = priceP < 0 ? baselineY : baselineY - height;
         const width = halfHourCount * columnWidth;
         const label = formatPrice(Math.round(priceP * 10) / 10);
+        const hasRoomForLabel =
+          width >=
+          Math.max(MIN_LABEL_WIDTH, label.length * LABEL_CHARACTER_WIDTH);
         return (
           <G key={startIndex}>
             {Array.from({ length: halfHourCount }, (_, offset) => (
@@ -52,10 +58,10 @@ export function PriceBars({
                 height={height}
                 rx={barWidth / 2}
                 fill={colors[color]}
-                opacity={isBest ? 1 : 0.38}
+                opacity={isBest ? 1 : FAINT_BAR_OPACITY}
               />
             ))}
-            {width >= label.length * LABEL_CHARACTER_WIDTH && (
+            {hasRoomForLabel && (
               <SvgText
                 x={startIndex * columnWidth + width / 2}
                 y={topY - LABEL_GAP}

@@ -2,40 +2,43 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { HALF_HOURS_PER_DAY } from '@/domain/tariff/halfHours';
 import { listDayPrices } from '@/domain/tariff/prices';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';
 import { useAppTheme } from '@/theme/themes';
 import type { Band } from '@/types/tariff';
 
-import { listPriceRuns } from './chartLayout';
+import { FAINT_BAR_OPACITY } from './PriceBars';
 
-/** One point for each half hour. */
-const WIDTH = 48;
+const BAR_COUNT = 12;
+const HALF_HOURS_PER_BAR = HALF_HOURS_PER_DAY / BAR_COUNT;
+const COLUMN_WIDTH = 4;
+const BAR_WIDTH = 2.8;
 const HEIGHT = 30;
-const MIN_BAR_HEIGHT = 2;
 
-/** The shape of a day's import prices, with the cheapest hours solid. */
+/** A day's import prices in two-hour bars, with the cheapest solid. */
 export function PriceSparkline({ bands }: { bands: Band[] }): ReactElement {
   const { colors } = useAppTheme();
-  const prices = listDayPrices(bands, usePlant().timeZone, useNow());
-  const pricesP = prices.map(price => price.importP);
+  const pricesP = listDayPrices(bands, usePlant().timeZone, useNow())
+    .filter((_, index) => index % HALF_HOURS_PER_BAR === HALF_HOURS_PER_BAR / 2)
+    .map(price => price.importP);
   const pointsPerPenny = HEIGHT / Math.max(1, ...pricesP);
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
-        {listPriceRuns(prices, 'importP').map(run => {
-          const height = Math.max(MIN_BAR_HEIGHT, run.priceP * pointsPerPenny);
+      <Svg width={BAR_COUNT * COLUMN_WIDTH} height={HEIGHT}>
+        {pricesP.map((priceP, index) => {
+          const height = Math.max(BAR_WIDTH, priceP * pointsPerPenny);
           return (
             <Rect
-              key={run.startIndex}
-              x={run.startIndex}
+              key={index}
+              x={index * COLUMN_WIDTH}
               y={HEIGHT - height}
-              width={run.halfHourCount - 0.5}
+              width={BAR_WIDTH}
               height={height}
-              rx={2}
+              rx={BAR_WIDTH / 2}
               fill={colors.gridImport}
-              opacity={run.priceP === Math.min(...pricesP) ? 1 : 0.3}
+              opacity={priceP === Math.min(...pricesP) ? 1 : FAINT_BAR_OPACITY}
             />
           );
         })}

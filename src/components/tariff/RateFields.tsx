@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TextField } from '@/components/ui/TextField';
+import { Text } from '@/components/ui/Text';
 import { listRates } from '@/domain/tariff/rates';
-import { listBandIssues } from '@/domain/tariff/tariffDraft';
 import { usePlantClockTimes } from '@/hooks/usePlantClockTimes';
 import { SPACING } from '@/theme/metrics';
 import type { Band } from '@/types/tariff';
 
-import type { PriceField } from './chartLayout';
-import { describeFieldIssue, describeTimes } from './describeTariff';
+import { PRICE_FIELDS } from './chartLayout';
+import { describeTimes } from './describeTariff';
+import { RateField } from './RateField';
 import type { TariffSectionProps } from './TariffSectionProps';
 
 interface RateFieldsProps extends TariffSectionProps {
@@ -21,93 +21,64 @@ interface RateFieldsProps extends TariffSectionProps {
   referenceBands: Band[];
 }
 
-interface RateFieldProps extends TariffSectionProps {
-  label: string;
-  field: PriceField;
-  bands: Band[];
-}
-
-/** One field that sets a price in several bands. */
-function RateField({
-  label,
-  field,
-  bands,
-  draft,
-  check,
-  onChange,
-}: RateFieldProps): ReactElement | null {
-  const { t } = useTranslation();
-  const toPlantClock = usePlantClockTimes();
-  const starts = bands.map(({ start }) => start);
-  const bandIndex = draft.bands.findIndex(({ start }) =>
-    starts.includes(start),
-  );
-  const band = draft.bands[bandIndex];
-  if (!band) {
-    return null;
-  }
-  const issues = listBandIssues(check.issues, bandIndex);
-  const hours = bands
-    .map(times => describeTimes(toPlantClock(times, draft.timeBasis)))
-    .join(', ');
-  return (
-    <TextField
-      label={label}
-      unit="p"
-      inputMode="decimal"
-      selectTextOnFocus
-      value={band[field]}
-      hint={bands.length === draft.bands.length ? t('tariff.allDay') : hours}
-      error={describeFieldIssue(band, field, issues, label)}
-      onChangeText={text =>
-        onChange({
-          bands: draft.bands.map(other =>
-            starts.includes(other.start) ? { ...other, [field]: text } : other,
-          ),
-        })
-      }
-      style={styles.field}
-    />
-  );
-}
-
 export function RateFields({
   referenceBands,
   ...sectionProps
 }: RateFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const toPlantClock = usePlantClockTimes();
   const rates = listRates(referenceBands);
   const hasFlatExport =
     new Set(referenceBands.map(band => band.exportP)).size === 1;
-  const fields: PriceField[] = hasFlatExport
-    ? ['importP']
-    : ['importP', 'exportP'];
+  const listHours = (bands: Band[]): string[] =>
+    bands.map(band => describeTimes(toPlantClock(band, band.timeBasis)));
   return (
     <>
       <SectionTitle title={t('tariff.rates.title')} />
-      <Card>
-        <View style={styles.grid}>
-          {rates.flatMap(({ name, importP, bands }) =>
-            fields.map(field => (
-              <RateField
-                {...sectionProps}
-                key={`${field}:${importP}`}
-                label={t(`tariff.rates.${name}.${field}`)}
-                field={field}
-                bands={bands}
-              />
-            )),
-          )}
-          {hasFlatExport && (
+      {hasFlatExport ? (
+        <Card style={styles.grid}>
+          {rates.map(({ name, importP, bands }) => (
             <RateField
               {...sectionProps}
-              label={t('tariff.rates.export')}
-              field="exportP"
-              bands={referenceBands}
+              key={importP}
+              name={t(`tariff.rates.${name}.importP`)}
+              hint={listHours(bands).join('\n')}
+              field="importP"
+              bands={bands}
             />
-          )}
-        </View>
-      </Card>
+          ))}
+          <RateField
+            {...sectionProps}
+            name={t('tariff.rates.export')}
+            hint={t('tariff.allDay')}
+            field="exportP"
+            bands={referenceBands}
+          />
+        </Card>
+      ) : (
+        rates.map(({ name, importP, bands }) => (
+          <Card key={importP}>
+            <View style={styles.heading}>
+              <Text role="heading" variant="strong">
+                {t(`tariff.rates.${name}.importP`)}
+              </Text>
+              <Text variant="caption">{listHours(bands).join(', ')}</Text>
+            </View>
+            <View style={styles.grid}>
+              {PRICE_FIELDS.map(field => (
+                <RateField
+                  {...sectionProps}
+                  key={field}
+                  name={t(`tariff.rates.${name}.${field}`)}
+                  label={t(`tariff.rates.${field}`)}
+                  field={field}
+                  bands={bands}
+                />
+              ))}
+            </View>
+          </Card>
+        ))
+      )}
       <Notice
         tone="info"
         icon="receipt-text-check-outline"
@@ -119,11 +90,12 @@ export function RateFields({
 }
 
 const styles = StyleSheet.create({
-  grid: {
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1.5 * SPACING },
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: SPACING,
-    rowGap: 1.5 * SPACING,
   },
-  field: { flexGrow: 1, flexBasis: '40%' },
 });

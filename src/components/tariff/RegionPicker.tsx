@@ -21,6 +21,9 @@ export function RegionPicker({
   const { regions } = useServices().tariffFeed;
   const [isOpen, setIsOpen] = useState(false);
   const region = regions.find(({ code }) => code === regionCode);
+  const sortedRegions = [...regions].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
   return (
     <>
       <ListGroup>
@@ -39,7 +42,7 @@ export function RegionPicker({
           onClose={() => setIsOpen(false)}
         >
           <ListGroup>
-            {regions.map(({ code, name }) => (
+            {sortedRegions.map(({ code, name }) => (
               <RadioRow
                 key={code}
                 title={name}

@@ -2,7 +2,9 @@ import { toHalfHourIndex } from '@/domain/tariff/halfHours';
 import type { HalfHourPrice } from '@/types/tariff';
 import { toMinuteOfDay } from '@/utils/clockTime';
 
-export type PriceField = 'importP' | 'exportP';
+export const PRICE_FIELDS = ['importP', 'exportP'] as const;
+
+export type PriceField = (typeof PRICE_FIELDS)[number];
 
 /** Consecutive half hours at one price. */
 export interface PriceRun {
@@ -19,7 +21,7 @@ export interface PriceSeries {
 }
 
 /** The space above each row, for its price labels. */
-export const LABEL_HEIGHT = 22;
+const LABEL_HEIGHT = 22;
 
 export function listPriceRuns(
   prices: HalfHourPrice[],

@@ -11,10 +11,23 @@ import { useNow } from '@/hooks/useNow';
 import { SPACING } from '@/theme/metrics';
 import type { Plan, PlanPoint } from '@/types/plan';
 import type { Timestamp } from '@/types/time';
-import { DAY_MS } from '@/utils/duration';
+import { DAY_MS, HALF_HOUR_MS } from '@/utils/duration';
 import { formatMoney, formatPrice, getEnergyQuantity } from '@/utils/format';
 
 import { PlanChart } from './chart/PlanChart';
+
+/** A charge or sale that a toggle blocks is drawn like any other half hour. */
+function listChartPoints({ projection, windows }: Plan): PlanPoint[] {
+  const blockedWindows = windows.filter(window => window.blockedBy);
+  return projection.map(point =>
+    blockedWindows.some(
+      ({ start, end }) =>
+        point.start + HALF_HOUR_MS > start && point.start < end,
+    )
+      ? { ...point, action: 'selfUse' }
+      : point,
+  );
+}
 
 function PlanTotals({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +81,8 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement | null {
   if (now >= plan.createdAt + DAY_MS) {
     return null;
   }
-  const point = plan.projection.find(({ start }) => start === selectedStart);
+  const points = listChartPoints(plan);
+  const point = points.find(({ start }) => start === selectedStart);
   const notes = [
     plan.savingP !== undefined && t('automation.summary.basis'),
     t('automation.summary.estimate'),
@@ -77,7 +91,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement | null {
     <Card>
       {point ? <PointValues point={point} /> : <PlanTotals plan={plan} />}
       <PlanChart
-        points={plan.projection}
+        points={points}
         selectedPoint={point}
         onSelect={selected => setSelectedStart(selected?.start)}
       />

@@ -18,7 +18,15 @@ interface PlanWindowRowProps {
   rules: Rule[];
 }
 
-function getTitle({ action, reason, targetSoc: soc }: PlanWindow): string {
+function getTitle({
+  action,
+  reason,
+  blockedBy,
+  targetSoc: soc,
+}: PlanWindow): string {
+  if (action === 'sell' && blockedBy) {
+    return i18next.t('automation.plan.noSale');
+  }
   if (reason === 'solarCoversCharge') {
     return i18next.t('automation.plan.noCharge');
   }

@@ -4,6 +4,7 @@ import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
 import { hasPro } from '@/operations/pro/requirePro';
 import type { AutomationRecords } from '@/types/automation';
 import type { WriteReason } from '@/types/control';
+import type { Plant } from '@/types/plant';
 import type { Services } from '@/types/services';
 import { AppError, getErrorCode } from '@/utils/AppError';
 import { HALF_HOUR_MS, MINUTE_MS } from '@/utils/duration';
@@ -16,22 +17,30 @@ import { stopPlantAutomation } from './stopAutomation';
 
 const MAX_SNAPSHOT_AGE_MS = MINUTE_MS;
 
-async function planPlant(
+/** If the read fails, a stored SOC will do: a withdrawn slot must still go. */
+async function updateSnapshot(
   services: Services,
   { plant, snapshot }: AutomationRecords,
+): Promise<void> {
+  if (!snapshot) {
+    await refreshSnapshot(services, plant.id);
+  } else if (services.clock.now() - snapshot.fetchedAt > MAX_SNAPSHOT_AGE_MS) {
+    await Promise.allSettled([refreshSnapshot(services, plant.id)]);
+  }
+}
+
+async function planPlant(
+  services: Services,
+  plant: Plant,
   reason?: WriteReason,
 ): Promise<void> {
-  const { clock } = services;
-  if (!snapshot || clock.now() - snapshot.fetchedAt > MAX_SNAPSHOT_AGE_MS) {
-    await refreshSnapshot(services, plant.id);
-  }
   const [supplierFailure, solarInputs] = await Promise.all([
     refreshSupplierData(services, plant.id),
     readSolarInputs(services, plant),
   ]);
   await runInWriteQueue(services, plant.id, async (controls, send) => {
     await patchState(services, plant.id, {
-      checkedAt: clock.now(),
+      checkedAt: services.clock.now(),
       checkFailure: undefined,
       sourceFailures: [supplierFailure, solarInputs.failure].filter(
         failure => failure !== undefined,
@@ -59,7 +68,8 @@ export function replan(
       const records = await readAutomationRecords(services, plantId);
       const isInUse = records.settings.isEnabled || hasPlanningGoal(records);
       if (isInUse && (await hasPro(services))) {
-        await planPlant(services, records, reason);
+        await updateSnapshot(services, records);
+        await planPlant(services, records.plant, reason);
       } else {
         await stopPlantAutomation(services, plantId);
       }

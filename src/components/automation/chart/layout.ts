@@ -4,7 +4,7 @@ import { formatPrice } from '@/utils/format';
 /** The bands of the chart, from top to bottom. */
 export const SOC_TOP = 18;
 export const SOC_BOTTOM = 108;
-export const BAR_TOP = 128;
+const BAR_TOP = 128;
 export const BAR_BOTTOM = 164;
 
 const MIN_BAR_HEIGHT = 3;
@@ -104,12 +104,16 @@ export function listChartLabels(
   });
   const priceLabels = trades.flatMap(({ point, firstIndex, lastIndex }) => {
     const priceP = point.action === 'sell' ? point.exportP : point.importP;
+    const x = scale.getX((firstIndex + lastIndex) / 2);
+    const barTops = points
+      .filter((_, index) => Math.abs(scale.getX(index) - x) < LABEL_WIDTH / 2)
+      .map(({ importP = 0 }) => scale.getBarY(importP));
     return priceP === undefined
       ? []
       : {
           text: formatPrice(priceP),
-          x: scale.getX((firstIndex + lastIndex) / 2),
-          top: BAR_TOP - LABEL_HEIGHT,
+          x,
+          top: Math.min(BAR_BOTTOM, ...barTops) - LABEL_HEIGHT,
           action: point.action,
         };
   });

@@ -15,15 +15,22 @@ export function toClockMinute(at: Timestamp, timeZone: string): ClockMinute {
   return Math.floor(at / MINUTE_MS) + getUtcOffsetMinutes(at, timeZone);
 }
 
-/** A repeated minute gives its first instant, and a skipped one a later hour's. */
-export function toTimestamp(minute: ClockMinute, timeZone: string): Timestamp {
+/**
+ * A minute that the clock repeats gives its first instant later than `after`.
+ * One that it skips gives the same minute of the next hour.
+ */
+export function toTimestamp(
+  minute: ClockMinute,
+  timeZone: string,
+  after: Timestamp = -Infinity,
+): Timestamp {
   const applyOffsetAt = (at: Timestamp): Timestamp =>
     (minute - getUtcOffsetMinutes(at, timeZone)) * MINUTE_MS;
   const withEarlierOffset = applyOffsetAt(minute * MINUTE_MS - DAY_MS);
   const withLaterOffset = applyOffsetAt(minute * MINUTE_MS + DAY_MS);
   return (
     [withEarlierOffset, withLaterOffset].find(
-      at => toClockMinute(at, timeZone) === minute,
+      at => at > after && toClockMinute(at, timeZone) === minute,
     ) ?? withEarlierOffset
   );
 }

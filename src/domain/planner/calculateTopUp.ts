@@ -7,7 +7,7 @@ import type { PeriodFactory } from './createPeriodFactory';
 import { createSettingLookup, simulateRepeatedDay } from './dailyCost';
 import { getEndMinute, getNextOccurrence } from './dailyRange';
 import { createDirective, roundUpSoc } from './directives';
-import { simulateBattery } from './simulateBattery';
+import { EFFICIENCY, simulateBattery } from './simulateBattery';
 import { splitTimeRange } from './splitTimeRange';
 import type { DailyWindow, Period } from './types';
 import type { TypicalDay } from './typicalDay';
@@ -46,6 +46,22 @@ function getSurplusKwh(day: TypicalDay, window: DailyWindow): number {
   );
 }
 
+/** Returns the SOC that lasts from the window's end until the surplus begins. */
+function getMorningSoc(day: TypicalDay, window: DailyWindow): number {
+  const periods = rotatePeriods(day.periods, getEndMinute(window));
+  const endIndex = periods.findIndex(
+    ({ solarKwh, loadKwh, importP }) =>
+      solarKwh > loadKwh || importP === day.cheapestImportP,
+  );
+  const deficitKwh = sum(
+    periods.slice(0, endIndex).map(period => period.loadKwh - period.solarKwh),
+  );
+  return (
+    day.selfUseSetting.targetSoc +
+    deficitKwh / EFFICIENCY / day.battery.kwhPerSoc
+  );
+}
+
 /** With solar-aware charging, lowers each target to leave room for the surplus. */
 export function calculateTopUp(
   day: TypicalDay,
@@ -58,7 +74,10 @@ export function calculateTopUp(
   return chargeWindows.map(window => {
     const surplusKwh = getSurplusKwh(day, window);
     const targetSoc = roundUpSoc(
-      settings.targetSoc - surplusKwh / day.battery.kwhPerSoc,
+      Math.max(
+        settings.targetSoc - surplusKwh / day.battery.kwhPerSoc,
+        getMorningSoc(day, window),
+      ),
     );
     if (targetSoc >= settings.targetSoc) {
       return window;
@@ -138,7 +157,8 @@ export function omitCoveredTopUps(
       batteryKwh: battery.capacityKwh,
       surplusKwh: getSurplusKwh(day, window),
     });
-    if (requiredKwh > 0) {
+    // The inverter reports whole percentages, so less than one is no shortfall.
+    if (requiredKwh >= day.battery.kwhPerSoc) {
       return window;
     }
     const directive = createDirective(

@@ -23,9 +23,12 @@ export function createPeriodFactory(
       [toKey(hour) + 1, predictedKwh],
     ]),
   );
-  // Past the end of the forecast, its last day repeats.
+  // An hour outside the forecast takes the value of the nearest day in it.
   const getSolarKw = (at: Timestamp): number =>
-    solarKwByKey.get(toKey(at)) ?? solarKwByKey.get(toKey(at - DAY_MS)) ?? 0;
+    solarKwByKey.get(toKey(at)) ??
+    solarKwByKey.get(toKey(at - DAY_MS)) ??
+    solarKwByKey.get(toKey(at + DAY_MS)) ??
+    0;
 
   return ({ start, end }) => {
     const halfHour = toHalfHourIndex(getMinuteOfDay(start, timeZone));

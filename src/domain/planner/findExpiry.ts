@@ -76,7 +76,7 @@ function findTableExpiry(
     if (!isSameSetting(expected.setting, actual.setting)) {
       const isRule = [expected.reason, actual.reason].includes('rule');
       return {
-        validUntil: toTimestamp(minute, input.timeZone),
+        validUntil: toTimestamp(minute, input.timeZone, input.now),
         expiryCause: isRule ? 'rule' : 'bumpSlot',
       };
     }
@@ -98,7 +98,7 @@ function findSolarBlockExpiry(
   return endMinute === undefined
     ? undefined
     : {
-        validUntil: toTimestamp(endMinute, timeZone),
+        validUntil: toTimestamp(endMinute, timeZone, now),
         expiryCause: 'solarExportBlock',
       };
 }

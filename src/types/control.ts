@@ -90,7 +90,11 @@ export type PendingWrite = WriteRequest & { id: string; sentAt: Timestamp };
 
 export type WriteOutcome = 'sent' | 'confirmed' | 'unconfirmed' | 'refused';
 
-export type ActivityEntry = PendingWrite & { outcome: WriteOutcome };
+export type ActivityEntry = PendingWrite & {
+  outcome: WriteOutcome;
+  /** True when it was sent while an earlier write was unconfirmed. */
+  isOverlapping?: boolean;
+};
 
 /** Why and since when an override is off. */
 export interface OverrideBlock {

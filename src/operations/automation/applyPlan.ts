@@ -4,6 +4,7 @@ import { manualScheduleRepository } from '@/database/manualScheduleRepository';
 import { isOwnTable } from '@/domain/automation/ownership';
 import { getPlanExpiry } from '@/domain/automation/planExpiry';
 import { clearAlert } from '@/operations/alerts/raiseAlert';
+import { hasUnsettledWrite } from '@/operations/control/hasUnsettledWrite';
 import type { SendWrite } from '@/operations/control/writeQueue';
 import type { AutomationRecords } from '@/types/automation';
 import type { PlantControls, WriteReason } from '@/types/control';
@@ -66,7 +67,9 @@ export async function markPlanApplied(
     state.plan?.status === 'applied' &&
     isEqual(state.plan.slots, proposal.slots);
   const appliedAt = isSameTable ? state.appliedAt : services.clock.now();
-  await patchOwnership(services, plant.id, { tables: [proposal.slots] });
+  if (!(await hasUnsettledWrite(services, plant.id))) {
+    await patchOwnership(services, plant.id, { tables: [proposal.slots] });
+  }
   await patchState(services, plant.id, {
     plan: { ...proposal, status: 'applied', appliedAt },
     appliedAt,

@@ -1,15 +1,21 @@
 import { manualScheduleRepository } from '@/database/manualScheduleRepository';
 import { ownershipRepository } from '@/database/ownershipRepository';
+import { hasUnsettledWrite } from '@/operations/control/hasUnsettledWrite';
 import { runInWriteQueue } from '@/operations/control/writeQueue';
 import type { Services } from '@/types/services';
 
-import { patchSettings, readAutomationRecords } from './automationRecords';
+import {
+  patchOwnership,
+  patchSettings,
+  readAutomationRecords,
+} from './automationRecords';
 import { setPlanExpiry } from './setPlanExpiry';
 import { releaseSolarExportBlock } from './solarExportBlock';
 
 /**
  * Turns automation off and writes the owner's table, on any tier. The stored
- * table is deleted only after a read has shown it on the inverter.
+ * table is deleted only after a read has shown it on the inverter, and no
+ * earlier write can still replace it.
  */
 export async function restoreManualSchedule(
   services: Services,
@@ -32,7 +38,14 @@ export async function restoreManualSchedule(
     }
     await releaseSolarExportBlock(controls, send);
     await setPlanExpiry(services, plant, undefined);
-    await ownershipRepository.remove(database, plantId);
-    await manualScheduleRepository.remove(database, plantId);
+    if (await hasUnsettledWrite(services, plantId)) {
+      await patchOwnership(services, plantId, {
+        since: undefined,
+        pauseCause: undefined,
+      });
+    } else {
+      await manualScheduleRepository.remove(database, plantId);
+      await ownershipRepository.remove(database, plantId);
+    }
   });
 }

@@ -1,4 +1,5 @@
 import { activityRepository } from '@/database/activityRepository';
+import { isUnconfirmed } from '@/domain/control/unsettledWrites';
 import type { PendingWrite, WriteOutcome } from '@/types/control';
 import type { Services } from '@/types/services';
 
@@ -10,7 +11,11 @@ export async function addActivityEntry(
   write: PendingWrite,
 ): Promise<void> {
   await activityRepository.update(database, plantId, (entries = []) => [
-    { ...write, outcome: 'sent' },
+    {
+      ...write,
+      outcome: 'sent',
+      isOverlapping: entries.some(entry => isUnconfirmed(entry, write.sentAt)),
+    },
     ...entries.slice(0, MAX_ENTRY_COUNT - 1),
   ]);
 }

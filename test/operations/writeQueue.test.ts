@@ -3,7 +3,7 @@ import { controlsRepository } from '@/database/controlsRepository';
 import { OVERRIDE_KINDS } from '@/domain/control/overrides';
 import { refreshControls } from '@/operations/control/refreshControls';
 import { setOverride } from '@/operations/control/setOverride';
-import { runInWriteQueue } from '@/operations/control/writeQueue';
+import { saveSchedule } from '@/operations/schedule/saveSchedule';
 import type { OverrideKind } from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/utils/duration';
@@ -31,17 +31,7 @@ const startToggle = (kind: OverrideKind, isOn: boolean) =>
 const toggle = (kind: OverrideKind, isOn: boolean) =>
   runWithTimers(startToggle(kind, isOn));
 
-const save = (slots: ScheduleSlot[]) =>
-  runWithTimers(
-    runInWriteQueue(context.services, SUNSYNK_PLANT_ID, (_, send) =>
-      send({
-        type: 'schedule',
-        change: { slots },
-        source: 'owner',
-        reason: 'ownerEdit',
-      }),
-    ),
-  );
+const save = (slots: ScheduleSlot[]) => runWithTimers(saveSchedule(context.services, SUNSYNK_PLANT_ID, { slots }));
 
 const refresh = () => refreshControls(context.services, SUNSYNK_PLANT_ID);
 

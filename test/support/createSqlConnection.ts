@@ -6,6 +6,10 @@ import type { SqlConnection, SqlValue } from '@/types/database';
 export async function createSqlConnection(): Promise<SqlConnection> {
   const { Database } = await initSqlJs();
   const database = new Database();
+  // Without these, each statement opens files in sql.js's slow file system.
+  database.exec(
+    'PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE',
+  );
   return {
     execAsync: async sql => {
       database.exec(sql);

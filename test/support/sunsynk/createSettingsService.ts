@@ -87,6 +87,7 @@ export function createSettingsService(clock: Clock) {
   return {
     applyDueWrites,
     serveWrite,
+    hasQueuedWrites: () => queue.some(write => write.appliesAt > clock.now()),
     setWriteBehavior: (changes: Partial<WriteBehavior> = {}) => {
       behavior = { ...HEALTHY_WRITES, ...changes };
     },

@@ -112,6 +112,7 @@ export function createSunsynkServer(
     listWrites: () => requests.filter(({ path }) => path.endsWith('/set')),
     expireAccessToken: auth.expireAccessToken,
     revokeSession: auth.revokeSession,
+    hasQueuedWrites: settingsService.hasQueuedWrites,
     setWriteBehavior: settingsService.setWriteBehavior,
     /** Without an argument, the connection is healthy again. */
     setFault: (fault?: Fault | GetFault) => {

@@ -46,7 +46,8 @@ test('swipes back a month and forward again', async ({ page }) => {
 
 test('does not swipe into the future', async ({ page }) => {
   await dragFinger(page, -150, 0);
-  await page.getByRole('button', { name: 'Previous month' }).tap();
+  // Chromium drops a tap that follows a fling, so this is a click.
+  await page.getByRole('button', { name: 'Previous month' }).click();
 
   await expect(page.getByText('May 2026')).toBeVisible();
 });

@@ -19,3 +19,21 @@ test('the simulator panel', async ({ app, page }) => {
     });
   }
 });
+
+test('a notification banner', async ({ app, page }) => {
+  await app.open({ tab: 'Schedule' });
+  await app.run(({ fakes }) => {
+    fakes.notifier.setState({ permission: 'granted' });
+    return fakes.notifier.notify({
+      id: 'lowBattery',
+      channel: 'battery',
+      title: 'Low battery at Maple Cottage',
+      body: 'The battery is at 18%.',
+      target: { screen: 'Alerts' },
+    });
+  });
+  await expect(page.getByTestId('notification-banner')).toBeVisible();
+  await captureScreen(page, 'simulator-notification', {
+    showsDevOverlay: true,
+  });
+});

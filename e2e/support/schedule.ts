@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 const MAX_DRAG_DISTANCE = 300;
 
 export function getSlotRow(page: Page, slotIndex: number): Locator {
-  return page.getByRole('button', { name: `Slot ${slotIndex}:` });
+  return page.getByRole('button', { name: new RegExp(`^Slot ${slotIndex}:`) });
 }
 
 /** Drags a handle until its bubble shows `time`, and keeps holding it. */

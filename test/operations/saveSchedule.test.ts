@@ -2,6 +2,7 @@ import { scheduleDraftRepository } from '@/database/scheduleDraftRepository';
 import { refreshControls } from '@/operations/control/refreshControls';
 import { editDraft } from '@/operations/schedule/draft';
 import { saveSchedule } from '@/operations/schedule/saveSchedule';
+
 import { createLimits, createSlots, PLANT_ID } from '../support/builders';
 import type { TestServicesOptions } from '../support/createTestServices';
 import { createTestServices } from '../support/createTestServices';

@@ -1,4 +1,6 @@
+import { notifyManager } from '@tanstack/react-query';
 import {
+  act,
   configure,
   fireEvent,
   render,
@@ -20,6 +22,8 @@ const PHONE_METRICS = {
 
 // The first render of a screen loads its modules, which can take seconds.
 configure({ asyncUtilTimeout: 15_000 });
+// React Query notifies on a timer, which can fire between a test's steps.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 interface RenderAppOptions extends TestServicesOptions {
   /** The bottom tab to open. */

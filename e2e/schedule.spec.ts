@@ -85,7 +85,7 @@ test('a finger drags a handle on a screen that scrolls', async ({
   const { x, y } = (await handle.boundingBox())!;
   const session = await page.context().newCDPSession(page);
 
-  for (const distance of [0, 20, 40, 60, 80]) {
+  for (let distance = 0; distance <= 88; distance += 4) {
     await session.send('Input.dispatchTouchEvent', {
       type: distance === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [{ x: x + 20 + distance, y: y + 20 }],

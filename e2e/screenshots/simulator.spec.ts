@@ -22,15 +22,18 @@ test('the simulator panel', async ({ app, page }) => {
 
 test('a notification banner', async ({ app, page }) => {
   await app.open({ tab: 'Schedule' });
-  await app.run(({ fakes }) => {
+  await app.run(async ({ fakes }) => {
     fakes.notifier.setState({ permission: 'granted' });
-    return fakes.notifier.notify({
-      id: 'lowBattery',
-      channel: 'battery',
-      title: 'Low battery at Maple Cottage',
-      body: 'The battery is at 18%.',
-      target: { screen: 'Alerts' },
-    });
+    // Each banner lasts 6 s, so a queue of them outlasts every capture.
+    for (let count = 0; count < 20; count += 1) {
+      await fakes.notifier.notify({
+        id: 'lowBattery',
+        channel: 'battery',
+        title: 'Low battery at Maple Cottage',
+        body: 'The battery is at 18%.',
+        target: { screen: 'Alerts' },
+      });
+    }
   });
   await expect(page.getByTestId('notification-banner')).toBeVisible();
   await captureScreen(page, 'simulator-notification', {

@@ -135,7 +135,7 @@ test('failed, and the activity log', async ({ app, page }) => {
     fakes.cloud.setState({ writeFault: 'refused' });
   });
   await page.getByRole('switch', { name: /^Solar-aware/ }).click();
-  await capture(page, 'failed', 'Inverter did not accept change');
+  await capture(page, 'failed', 'Inverter did not accept change', true);
   await page.getByRole('button', { name: /^Activity/ }).click();
   await capture(page, 'activity', 'Refused');
   await page.getByRole('button', { name: /Automation started/ }).click();

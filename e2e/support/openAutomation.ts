@@ -1,8 +1,7 @@
+import type { Rule } from '@/types/rule';
 import type { FakePlant } from '@dev/fakes/cloud/plants';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 import { TEST_SUPPLIER_ACCOUNT } from '@dev/testLogins';
-
-import type { Rule } from '@/types/rule';
 
 import type { AppDriver } from './fixtures';
 

@@ -10,9 +10,9 @@ import type { Rule } from '@/types/rule';
 import type { Band } from '@/types/tariff';
 import type { ClockTime } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
-import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
 import type { FakePlant } from '@dev/fakes/cloud/plants';
 import { createFakePlant } from '@dev/fakes/cloud/plants';
+import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
 import { TEST_SUPPLIER_ACCOUNT } from '@dev/testLogins';
 
 import { PLANT_ID } from './builders';

@@ -95,9 +95,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement | null {
         selectedPoint={point}
         onSelect={selected => setSelectedStart(selected?.start)}
       />
-      <Text variant="small" color="onSurfaceVariant">
-        {notes.filter(Boolean).join(' ')}
-      </Text>
+      <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
     </Card>
   );
 }

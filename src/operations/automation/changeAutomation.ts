@@ -1,4 +1,4 @@
-import { findPauseCause } from '@/domain/automation/ownership';
+import { getPauseCause } from '@/domain/automation/getAutomationStatus';
 import { requirePro } from '@/operations/pro/requirePro';
 import type { PlannerSettings } from '@/types/plan';
 import type { Services } from '@/types/services';
@@ -20,14 +20,9 @@ export async function startAutomation(
   plantId: string,
 ): Promise<void> {
   await requirePro(services);
-  const { settings, ownership, controls } = await readAutomationRecords(
-    services,
-    plantId,
-  );
-  const isForeignTable =
-    settings.isEnabled &&
-    controls &&
-    findPauseCause(ownership, controls) === 'external';
+  const records = await readAutomationRecords(services, plantId);
+  const { ownership, controls } = records;
+  const isForeignTable = controls && getPauseCause(records) === 'external';
   await patchOwnership(services, plantId, {
     since: undefined,
     pauseCause: undefined,

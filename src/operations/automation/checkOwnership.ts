@@ -1,4 +1,5 @@
-import { findPauseCause, isOwnTable } from '@/domain/automation/ownership';
+import { getPauseCause } from '@/domain/automation/getAutomationStatus';
+import { isOwnTable } from '@/domain/automation/ownership';
 import type { AutomationRecords } from '@/types/automation';
 import type { PlantControls } from '@/types/control';
 import type { Services } from '@/types/services';
@@ -21,12 +22,10 @@ export async function cancelObsoleteReminder(
 /** Pauses automation if someone else changed the table. True while paused. */
 export async function pauseIfTableChanged(
   services: Services,
-  { plant, settings, ownership }: AutomationRecords,
-  controls: PlantControls,
+  records: AutomationRecords,
 ): Promise<boolean> {
-  const pauseCause = settings.isEnabled
-    ? findPauseCause(ownership, controls)
-    : undefined;
+  const { plant, ownership } = records;
+  const pauseCause = getPauseCause(records);
   if (pauseCause && !ownership.pauseCause) {
     await patchOwnership(services, plant.id, { pauseCause });
     if (pauseCause === 'external') {

@@ -88,7 +88,7 @@ export async function reconcilePlan(
 ): Promise<void> {
   const { records, controls, send } = turn;
   const { plant, settings, state } = records;
-  const isPaused = await pauseIfTableChanged(services, records, controls);
+  const isPaused = await pauseIfTableChanged(services, records);
   await cancelObsoleteReminder(services, records, controls);
 
   const blocker = findWriteBlocker(controls);

@@ -8,7 +8,8 @@ const BAR_TOP = 128;
 export const BAR_BOTTOM = 164;
 
 const MIN_BAR_HEIGHT = 3;
-const LABEL_HEIGHT = 16;
+const LABEL_HEIGHT = 15;
+const LABEL_GAP = 3;
 export const LABEL_WIDTH = 44;
 
 export interface ChartLabel {
@@ -80,6 +81,27 @@ function omitOverlaps(labels: ChartLabel[]): ChartLabel[] {
   return kept;
 }
 
+/** Sits above the line, or below its point where the line rises well above it. */
+function createSocLabel(
+  points: PlanPoint[],
+  index: number,
+  { getX, getSocY }: ChartScale,
+): ChartLabel | undefined {
+  const point = points[index];
+  if (!point) {
+    return undefined;
+  }
+  const nearbyPoints = points.slice(Math.max(0, index - 2), index + 4);
+  const lineY = Math.min(...nearbyPoints.map(({ soc }) => getSocY(soc)));
+  const pointY = getSocY(point.soc);
+  const isBelow = pointY - lineY > LABEL_HEIGHT / 2;
+  return {
+    text: `${Math.round(point.soc)}%`,
+    x: getX(index),
+    top: isBelow ? pointY + LABEL_GAP : lineY - LABEL_HEIGHT - LABEL_GAP,
+  };
+}
+
 /** Labels the first SOC, the SOC after each charge, and each trade's price. */
 export function listChartLabels(
   points: PlanPoint[],
@@ -89,19 +111,9 @@ export function listChartLabels(
   const chargeEndIndexes = trades
     .filter(({ point }) => point.action === 'charge')
     .map(({ lastIndex }) => lastIndex + 1);
-  const socLabels = [0, ...chargeEndIndexes].flatMap(index => {
-    const nearbySocs = points
-      .slice(Math.max(0, index - 2), index + 4)
-      .map(({ soc }) => soc);
-    const point = points[index];
-    return point
-      ? {
-          text: `${Math.round(point.soc)}%`,
-          x: scale.getX(index),
-          top: scale.getSocY(Math.max(...nearbySocs)) - LABEL_HEIGHT - 2,
-        }
-      : [];
-  });
+  const socLabels = [0, ...chargeEndIndexes].flatMap(
+    index => createSocLabel(points, index, scale) ?? [],
+  );
   const priceLabels = trades.flatMap(({ point, firstIndex, lastIndex }) => {
     const priceP = point.action === 'sell' ? point.exportP : point.importP;
     const x = scale.getX((firstIndex + lastIndex) / 2);

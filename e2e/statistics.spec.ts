@@ -64,5 +64,8 @@ test('scrolls on a vertical drag over a chart', async ({ page }) => {
 test('shows the values of a tapped bar', async ({ page }) => {
   await getChart(page).tap({ position: { x: 4, y: 60 } });
 
-  await expect(page.getByTestId('total-genKwh')).toContainText('Mon 1 Jun');
+  await expect(getChart(page)).toHaveAttribute(
+    'aria-valuetext',
+    /^Mon 1 Jun: Generated \d/,
+  );
 });

@@ -100,7 +100,7 @@ it('shows the values of a tapped bar', async () => {
   act(() => fireGestureHandler(getByGestureTestId('chart-home'), [{ x: 1 }]));
 
   expect(screen.getByTestId('total-genKwh')).toHaveTextContent(
-    'Generated24.0 kWhMon 1 Jun',
+    'Generated24.0 kWh',
   );
 });
 

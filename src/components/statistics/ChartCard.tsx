@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Metric } from '@/components/ui/Metric';
-import { Text } from '@/components/ui/Text';
 import { CHART_SERIES, SERIES_COLORS } from '@/theme/energySeries';
 import { GUTTER, SPACING } from '@/theme/metrics';
 import type { EnergyTotals } from '@/types/energy';
@@ -43,14 +42,8 @@ export function ChartCard({
                 {...getEnergyQuantity((selectedGroup?.totals ?? totals)[key])}
               />
               <View style={styles.detail}>
-                {selectedGroup ? (
-                  <Text variant="small" color="onSurfaceVariant">
-                    {selectedGroup.label}
-                  </Text>
-                ) : (
-                  changePercent !== undefined && (
-                    <ChangeLabel changePercent={changePercent} />
-                  )
+                {!selectedGroup && changePercent !== undefined && (
+                  <ChangeLabel changePercent={changePercent} />
                 )}
               </View>
             </View>

@@ -53,7 +53,12 @@ export function OverrideTile({
         />
         <SwitchIndicator {...state} />
       </View>
-      <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="strong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </Text>
       <Text variant="caption" style={styles.status}>
@@ -67,7 +72,8 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     flex: 1,
     paddingVertical: 1.5 * SPACING,
-    paddingHorizontal: SPACING + 1,
+    // Narrows with the screen, so that the longest label fits at 320 pt.
+    paddingHorizontal: '2.8%',
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },
@@ -78,5 +84,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     marginBottom: SPACING,
   },
+  label: { letterSpacing: -0.3 },
   status: { fontSize: 12, lineHeight: 16 },
 }));

@@ -64,6 +64,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   insetTrack: { backgroundColor: colors.background },
   target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: SPACING / 2 },
-  segment: { flex: 1, justifyContent: 'center', borderRadius: PILL_RADIUS },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: PILL_RADIUS },
   selected: { backgroundColor: colors.primaryContainer },
 }));

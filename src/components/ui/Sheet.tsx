@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -47,6 +48,8 @@ function SheetPanel({
   useEffect(() => {
     offset.set(withTiming(0, { duration: 200 }));
   }, [offset]);
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
@@ -111,7 +114,8 @@ export function Sheet(props: SheetProps): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   fill: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: GUTTER },
-  surface: { flexShrink: 1, shadowOpacity: 0, elevation: 0 },
+  // On iOS, Paper shrinks only the outer of two views; maxHeight limits the inner.
+  surface: { flexShrink: 1, maxHeight: '100%', shadowOpacity: 0, elevation: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: 1.5 * RADIUS,

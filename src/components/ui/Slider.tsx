@@ -37,7 +37,7 @@ export function Slider({
   return (
     <CommunitySlider
       tapToSeek
-      aria-label={label}
+      accessibilityLabel={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={clampedValue}

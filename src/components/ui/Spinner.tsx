@@ -13,6 +13,9 @@ export function Spinner({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={colors[color]}
+    />
   );
 }

@@ -1,15 +1,15 @@
 import { accountRepository } from '@/database/accountRepository';
 import { controlsRepository } from '@/database/controlsRepository';
-import { isOverrideOn } from '@/domain/control/overrides';
-import type { OverrideKind } from '@/types/control';
 import { ruleRepository } from '@/database/ruleRepository';
 import { tariffRepository } from '@/database/tariffRepository';
+import { isOverrideOn } from '@/domain/control/overrides';
 import { startAutomation } from '@/operations/automation/changeAutomation';
 import { restoreManualSchedule } from '@/operations/automation/restoreManualSchedule';
 import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
 import { setOverride } from '@/operations/control/setOverride';
 import { saveSchedule } from '@/operations/schedule/saveSchedule';
 import { linkAccount } from '@/operations/session/linkAccount';
+import type { OverrideKind } from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { AppError } from '@/utils/AppError';
 import { HOUR_MS } from '@/utils/duration';

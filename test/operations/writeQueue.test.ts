@@ -31,7 +31,8 @@ const startToggle = (kind: OverrideKind, isOn: boolean) =>
 const toggle = (kind: OverrideKind, isOn: boolean) =>
   runWithTimers(startToggle(kind, isOn));
 
-const save = (slots: ScheduleSlot[]) => runWithTimers(saveSchedule(context.services, SUNSYNK_PLANT_ID, { slots }));
+const save = (slots: ScheduleSlot[]) =>
+  runWithTimers(saveSchedule(context.services, SUNSYNK_PLANT_ID, { slots }));
 
 const refresh = () => refreshControls(context.services, SUNSYNK_PLANT_ID);
 

@@ -59,12 +59,10 @@ export function recordRead(
     pendingWrites: history.pendingWrites.slice(landedCount).filter(isRecent),
     pastWrites: [
       ...history.pastWrites,
-      ...history.pendingWrites
-        .slice(0, landedCount)
-        .map((write, index) => ({
-          ...write,
-          wasShown: index === landedCount - 1,
-        })),
+      ...history.pendingWrites.slice(0, landedCount).map((write, index) => ({
+        ...write,
+        wasShown: index === landedCount - 1,
+      })),
     ].filter(isRecent),
   };
 }

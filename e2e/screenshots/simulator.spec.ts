@@ -35,6 +35,7 @@ test('a notification banner', async ({ app, page }) => {
       });
     }
   });
+  await expect(page.getByText('Read from the inverter')).toBeVisible();
   await expect(page.getByTestId('notification-banner')).toBeVisible();
   await captureScreen(page, 'simulator-notification', {
     showsDevOverlay: true,

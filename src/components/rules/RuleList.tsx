@@ -9,6 +9,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { RestrictionNotice } from '@/components/RestrictionNotice';
 import { Footnote } from '@/components/ui/Footnote';
 import { getRuleOverrides } from '@/domain/rules/rulePriority';
+import { useDropHandlers } from '@/hooks/useDropHandlers';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRuleActions } from '@/hooks/useRuleActions';
 import { GUTTER, SPACING } from '@/theme/metrics';
@@ -32,6 +33,7 @@ export function RuleList({
   const isOffline = useIsOffline();
   const { rules, switchRule, moveRule, deleteRuleWithUndo } =
     useRuleActions(storedRules);
+  const dropHandlers = useDropHandlers(rules, moveRule);
   const [menuRule, setMenuRule] = useState<Rule>();
   const overrides = useMemo(() => getRuleOverrides(rules), [rules]);
   // An immediate pan would take over scrolling and the swipe to go back.
@@ -58,9 +60,10 @@ export function RuleList({
       <ReorderableList
         testID="screen-content"
         data={rules}
-        keyExtractor={rule => rule.id}
+        // A moved card remounts, which clears its drag offset.
+        keyExtractor={({ id, order }) => `${id}:${order}`}
         panGesture={panGesture}
-        onReorder={({ from, to }) => rules[from] && moveRule(rules[from], to)}
+        {...dropHandlers}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -60,15 +60,13 @@ export function BandSheet({
         </View>
       }
     >
-      {check.validBands.length > 0 && (
-        <Card style={styles.chart}>
-          <PriceChart
-            isCompact
-            bands={check.validBands}
-            coverageIssues={check.coverageIssues}
-          />
-        </Card>
-      )}
+      <Card style={styles.chart}>
+        <PriceChart
+          isCompact
+          bands={check.validBands}
+          coverageIssues={check.coverageIssues}
+        />
+      </Card>
       {overlap && (
         <Notice
           tone="error"

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { Rule } from '@/types/rule';
+
+import type { AppDriver } from './support/fixtures';
 import { expect, test } from './support/fixtures';
 import {
   createRules,
@@ -25,11 +28,39 @@ function expectSentences(page: Page, expected: string[]) {
   ).toContainText(expected);
 }
 
+function readStoredIds(app: AppDriver) {
+  return app.run(async ({ services, operations }) => {
+    const repository = operations.createPlantRepository<Rule[]>('rules');
+    const storedRules = await repository.get(
+      services.database,
+      'maple-cottage',
+    );
+    return storedRules?.map(({ id }) => id);
+  });
+}
+
 async function getHandleCentre(page: Page, sentence: string) {
   const box = await page
     .getByRole('button', { name: `Move ${sentence}` })
     .boundingBox();
   return { x: box!.x + box!.width / 2, y: box!.y + box!.height / 2 };
+}
+
+/** Drags a rule to `offsetY` points below the position of `targetSentence`. */
+async function dragRule(
+  page: Page,
+  sentence: string,
+  targetSentence: string,
+  offsetY: number,
+) {
+  await expect(page.getByText('Automation is off')).toBeVisible();
+  const from = await getHandleCentre(page, sentence);
+  const to = await getHandleCentre(page, targetSentence);
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_DURATION_MS);
+  await page.mouse.move(to.x, to.y + offsetY, { steps: 20 });
+  await page.mouse.up();
 }
 
 test('a new rule is listed as a sentence', async ({ app, page }) => {
@@ -52,21 +83,29 @@ test('a dragged rule keeps its position after a restart', async ({
   page,
 }) => {
   await openSetting(app, page, 'Rules', { rules });
-  await expect(page.getByText('Automation is off')).toBeVisible();
-  const from = await getHandleCentre(page, BLOCK);
-  const to = await getHandleCentre(page, CHARGE);
 
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.waitForTimeout(HOLD_DURATION_MS);
-  await page.mouse.move(to.x, to.y, { steps: 20 });
-  await page.mouse.up();
+  await dragRule(page, BLOCK, CHARGE, -15);
   await expectSentences(page, [BLOCK, CHARGE, HOLD]);
+  // The list shows a move before it is stored, and a reload would abort the write.
+  await expect
+    .poll(() => readStoredIds(app))
+    .toEqual(['rule2', 'rule0', 'rule1']);
 
   await page.reload();
   await app.openTab('Settings');
   await pressButton(page, /^Rules/);
   await expectSentences(page, [BLOCK, CHARGE, HOLD]);
+});
+
+test('a rule released exactly on its new position moves there', async ({
+  app,
+  page,
+}) => {
+  await openSetting(app, page, 'Rules', { rules });
+
+  await dragRule(page, CHARGE, BLOCK, 0);
+
+  await expectSentences(page, [HOLD, BLOCK, CHARGE]);
 });
 
 test('a rule moves through its menu', async ({ app, page }) => {

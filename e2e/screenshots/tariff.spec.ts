@@ -82,12 +82,21 @@ test('linked supplier account', async ({ app, page }) => {
   await captureScreen(page, 'tariff-account-linked', { isTall: true });
 });
 
+test('no supplier connection', async ({ app, page }) => {
+  await openSetting(app, page, 'Tariff');
+  await app.run(({ services }) => delete services.tariffFeed.accounts);
+  await pressButton(page, /^Intelligent Octopus Go/);
+  await captureScreen(page, 'tariff-no-connection', { isTall: true });
+});
+
 test('custom tariff', async ({ app, page }) => {
   await openSetting(app, page, 'Tariff');
   await pressButton(page, /^Custom tariff/);
   await captureScreen(page, 'tariff-custom-empty');
 
   await pressButton(page, 'Add band');
+  await captureScreen(page, 'tariff-custom-first-band');
+
   await fillFields(page, {
     Start: '23:30',
     End: '05:30',

@@ -3,9 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRule } from '@/components/rules/ruleTemplates';
 import { ruleRepository } from '@/database/ruleRepository';
 import { startAutomation } from '@/operations/automation/changeAutomation';
+import { refreshControls } from '@/operations/control/refreshControls';
 import type { Rule } from '@/types/rule';
 
-import { PLANT_ID } from '../support/builders';
+import { createLimits, PLANT_ID } from '../support/builders';
 import { fillFields, pressControl } from '../support/formActions';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
@@ -85,12 +86,16 @@ describe('the rule list', () => {
   });
 
   it('moves a rule without a drag', async () => {
-    await openRules(TWO_RULES);
+    const { services } = await openRules(TWO_RULES);
 
     await pressButton(`Options for ${HOLD}`);
     await pressButton('Move up');
 
     await waitForSentences([HOLD, CHARGE]);
+    await waitFor(async () => {
+      const rules = await ruleRepository.get(services.database, PLANT_ID);
+      expect(rules?.[0]?.action).toBe('blockDischarge');
+    });
   });
 
   it('puts a deleted rule back at its priority on Undo', async () => {
@@ -107,11 +112,22 @@ describe('the rule list', () => {
   it('shows the automation notice only while the master switch is off', async () => {
     const { services } = await openRules(TWO_RULES);
 
-    await act(() => startAutomation(services, PLANT_ID));
+    const starting = startAutomation(services, PLANT_ID);
 
     await waitFor(() =>
       expect(screen.queryByText('Automation is off')).toBeNull(),
     );
+    await act(() => starting);
+  });
+
+  it('opens the Automation tab from the notice', async () => {
+    await openRules(TWO_RULES);
+
+    await pressButton('Go to Automation');
+
+    expect(
+      await screen.findByRole('tab', { name: 'Automation' }),
+    ).toBeSelected();
   });
 
   it('disables Add rule at 50 rules, and says why', async () => {
@@ -194,6 +210,21 @@ describe('the rule editor', () => {
     await pressButton('Save rule');
 
     await waitForSentences([HOLD]);
+  });
+
+  it('warns that an inverter without the sell flag cannot sell', async () => {
+    const { services, fakes } = await openNewRule();
+    fakes.cloud.updatePlant(PLANT_ID, {
+      limits: createLimits({ supportsSell: false }),
+    });
+    await act(() => refreshControls(services, PLANT_ID));
+
+    await pressControl('radio', /Allow export/);
+    await fillFields({ Above: '40' });
+
+    expect(
+      await screen.findByText('This inverter can’t sell on a schedule'),
+    ).toBeVisible();
   });
 
   it('asks before it drops an unsaved edit', async () => {

@@ -73,7 +73,8 @@ export function BoundaryHandle({
         <Animated.View
           accessible
           tabIndex={0}
-          role="slider"
+          // iOS maps this to its Adjustable trait, and does not map role="slider".
+          accessibilityRole="adjustable"
           aria-label={t('schedule.timeline.handle', { index: slot.index })}
           aria-valuemin={0}
           aria-valuemax={MINUTES_PER_DAY}

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { DayAxis } from '@/components/DayAxis';
 import { Card } from '@/components/ui/Card';
 import { findActiveSlot, orderByStart } from '@/domain/schedule/slots';
 import type { ScheduleFault } from '@/domain/schedule/validateSchedule';
@@ -16,7 +17,6 @@ import { BoundaryStepper } from './BoundaryStepper';
 import { CHART_HEIGHT, toChartX } from './geometry';
 import { NowMarker } from './NowMarker';
 import { SlotBar } from './SlotBar';
-import { TimeAxis } from './TimeAxis';
 
 interface ScheduleTimelineProps {
   slots: ScheduleSlot[];
@@ -103,7 +103,9 @@ export function ScheduleTimeline({
           ))}
         </View>
       )}
-      <TimeAxis />
+      <View style={styles.axis}>
+        <DayAxis />
+      </View>
       {!isReadOnly && (
         <BoundaryStepper slotIndex={selectedIndex} onMove={onMoveStart} />
       )}
@@ -117,4 +119,6 @@ const styles = StyleSheet.create({
   plot: { paddingTop: MARKER_ROW_HEIGHT },
   bars: { height: CHART_HEIGHT },
   handles: { height: HANDLE_ROW_HEIGHT },
+  // The handles' targets reach into the axis.
+  axis: { marginTop: SPACING / 2, pointerEvents: 'none' },
 });

@@ -139,7 +139,7 @@ test('failed, and the activity log', async ({ app, page }) => {
   await page.getByRole('button', { name: /^Activity/ }).click();
   await capture(page, 'activity', 'Refused');
   await page.getByRole('button', { name: /Automation started/ }).click();
-  await capture(page, 'activity-table', /Charge from grid/);
+  await capture(page, 'activity-table', /Sell down to/);
 });
 
 test('failed sources', async ({ app, page }) => {

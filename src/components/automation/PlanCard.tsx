@@ -35,8 +35,12 @@ function PlanTotals({ plan }: { plan: Plan }): ReactElement {
     <View style={styles.metrics}>
       {plan.savingP !== undefined && (
         <Metric
-          label={t('automation.summary.saving')}
-          value={formatMoney(plan.savingP)}
+          label={t(
+            Math.round(plan.savingP) < 0
+              ? 'automation.summary.extraCost'
+              : 'automation.summary.saving',
+          )}
+          value={formatMoney(Math.abs(plan.savingP))}
           unit={t('automation.summary.savingUnit')}
           style={styles.metric}
         />

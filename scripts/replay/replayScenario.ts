@@ -15,7 +15,11 @@ import type { ScheduleSlot } from '@/types/schedule';
 import type { Timestamp } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { DAY_MS } from '@/utils/duration';
-import { getMinuteOfDay } from '@/utils/plantTime';
+import {
+  getCalendarDate,
+  getDayRange,
+  getMinuteOfDay,
+} from '@/utils/plantTime';
 
 import type { Scenario } from './loadScenario';
 
@@ -46,15 +50,16 @@ function listPlanTimes(scenario: Scenario): PlanTime[] {
 
 function createPlanInput(
   { bands, battery, intervals, location, timeZone }: Scenario,
-  { now, intervalIndex }: PlanTime,
+  now: Timestamp,
   soc: number,
 ): PlanInput {
   const { capacityKwh, powerW, minSoc, supportsSell } = battery;
   const limits = { minSoc, ratedPowerW: powerW, supportsSell };
-  const history = intervals.slice(
-    Math.max(0, intervalIndex - HISTORY_LENGTH),
-    intervalIndex,
-  );
+  // Whole days only, as the app has them.
+  const today = getDayRange(getCalendarDate(now, timeZone), timeZone);
+  const history = intervals
+    .filter(({ start }) => start < today.start)
+    .slice(-HISTORY_LENGTH);
   const range = { start: now, end: now + 2 * DAY_MS };
   return {
     now,
@@ -105,7 +110,7 @@ export function replayScenario(scenario: Scenario): Write[] {
   const planTimes = listPlanTimes(scenario);
   let soc = scenario.battery.minSoc;
   for (const [planIndex, time] of planTimes.entries()) {
-    const input = createPlanInput(scenario, time, soc);
+    const input = createPlanInput(scenario, time.now, soc);
     const plan = createPlan(input);
     const slots = plan.slots.map(({ index, ...slot }) => slot);
     if (!isEqual(slots, writes.at(-1)?.slots)) {

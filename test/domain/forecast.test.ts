@@ -4,7 +4,7 @@ import {
   getPredictedKwh,
 } from '@/domain/forecast/clearSky';
 import { getClearSkyIndex } from '@/domain/forecast/getClearSkyIndex';
-import { DAY_MS, HALF_HOUR_MS } from '@/utils/duration';
+import { DAY_MS, HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
 
 const GREENWICH = { lat: 51.48, lon: 0, arrayKwp: 4 };
 const MIDNIGHT = Date.parse('2027-03-20T00:00Z');
@@ -44,20 +44,20 @@ describe('clear-sky radiation', () => {
 
 describe('the clear-sky index', () => {
   it('is 0.63 with no history', () => {
-    expect(getClearSkyIndex([], GREENWICH, MIDNIGHT)).toBeCloseTo(0.63);
+    expect(getClearSkyIndex([], GREENWICH)).toBeCloseTo(0.63);
   });
 
   it('weights the last day by one third', () => {
     // Yesterday is also about 5 % of the 28 days' clear-sky energy.
     const history = createHistory(28, age => (age === 1 ? 0.9 : 0));
 
-    expect(getClearSkyIndex(history, GREENWICH, MIDNIGHT)).toBeCloseTo(0.33);
+    expect(getClearSkyIndex(history, GREENWICH)).toBeCloseTo(0.33);
   });
 
   it('ignores days over four weeks old', () => {
     const history = createHistory(40, age => (age > 28 ? 1 : 0.4));
 
-    expect(getClearSkyIndex(history, GREENWICH, MIDNIGHT)).toBeCloseTo(0.4);
+    expect(getClearSkyIndex(history, GREENWICH)).toBeCloseTo(0.4);
   });
 
   it('does not count a gap as darkness', () => {
@@ -66,7 +66,7 @@ describe('the clear-sky index', () => {
       genKwh: start < MIDNIGHT - DAY_MS ? genKwh : undefined,
     }));
 
-    expect(getClearSkyIndex(history, GREENWICH, MIDNIGHT)).toBeCloseTo(0.4);
+    expect(getClearSkyIndex(history, GREENWICH)).toBeCloseTo(0.4);
   });
 });
 
@@ -79,6 +79,23 @@ describe('the on-device forecast', () => {
 
   it('has one entry for each hour of the range', async () => {
     expect(await onDeviceForecast.readForecast(request)).toHaveLength(24);
+  });
+
+  it('is the same at 16:00 as at midnight until another day is measured', async () => {
+    const history = createHistory(28, age => (age === 1 ? 0.9 : 0.3));
+    const readLastKwh = async (start: number) => {
+      const range = { start, end: MIDNIGHT + 36 * HOUR_MS };
+      const forecast = await onDeviceForecast.readForecast({
+        ...request,
+        history,
+        range,
+      });
+      return forecast.at(-1)?.predictedKwh;
+    };
+
+    expect(await readLastKwh(MIDNIGHT + 16 * HOUR_MS)).toBe(
+      await readLastKwh(MIDNIGHT),
+    );
   });
 
   it('is two thirds of the estimate', async () => {

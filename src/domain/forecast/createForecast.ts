@@ -32,6 +32,6 @@ export function createCautiousForecast({
   range,
   history,
 }: ForecastRequest): SolarForecast[] {
-  const clearSkyIndex = getClearSkyIndex(history, location, range.start);
+  const clearSkyIndex = getClearSkyIndex(history, location);
   return createForecast(location, range, CAUTION_FACTOR * clearSkyIndex);
 }

@@ -49,22 +49,21 @@ function getGenerationRatio(samples: DaylightSample[]): number | undefined {
 }
 
 /**
- * Returns measured over clear-sky generation before `at`: one third the last
- * day's, two thirds the last 28 days'. A tilted array can exceed 1 in winter.
+ * Returns measured over clear-sky generation: one third that of the last 24
+ * hours of `history`, two thirds that of its last 28 days. A tilted array can
+ * exceed 1 in winter.
  */
 export function getClearSkyIndex(
   history: EnergyInterval[],
   location: PlantLocation,
-  at: Timestamp,
 ): number {
-  const historyStart = at - HISTORY_DAY_COUNT * DAY_MS;
-  const samples = listDaylightSamples(
-    history.filter(({ start }) => start >= historyStart && start < at),
-    location,
-  );
-  const longTermIndex = getGenerationRatio(samples) ?? DEFAULT_INDEX;
-  const lastDayIndex =
-    getGenerationRatio(samples.filter(({ start }) => start >= at - DAY_MS)) ??
-    longTermIndex;
+  const lastStart = history.at(-1)?.start ?? 0;
+  const samples = listDaylightSamples(history, location);
+  const getRecentRatio = (dayCount: number): number | undefined =>
+    getGenerationRatio(
+      samples.filter(({ start }) => start > lastStart - dayCount * DAY_MS),
+    );
+  const longTermIndex = getRecentRatio(HISTORY_DAY_COUNT) ?? DEFAULT_INDEX;
+  const lastDayIndex = getRecentRatio(1) ?? longTermIndex;
   return LAST_DAY_WEIGHT * lastDayIndex + (1 - LAST_DAY_WEIGHT) * longTermIndex;
 }

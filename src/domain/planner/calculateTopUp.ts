@@ -1,4 +1,5 @@
 import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
+import { MINUTES_PER_DAY } from '@/utils/clockTime';
 import { sum } from '@/utils/math';
 
 import { MAX_SOC } from '../schedule/slots';
@@ -7,11 +8,18 @@ import type { PeriodFactory } from './createPeriodFactory';
 import { createSettingLookup, simulateRepeatedDay } from './dailyCost';
 import { getEndMinute, getNextOccurrence } from './dailyRange';
 import { createDirective, roundUpSoc } from './directives';
-import { EFFICIENCY, simulateBattery } from './simulateBattery';
+import { getNeededSoc } from './getNeededSoc';
+import { simulateBattery } from './simulateBattery';
 import { splitTimeRange } from './splitTimeRange';
 import type { DailyWindow, Period } from './types';
 import type { TypicalDay } from './typicalDay';
 import { rotatePeriods } from './typicalDay';
+
+/**
+ * A longer cheap band contains much of the day's solar, which a battery kept
+ * full from the grid could not store.
+ */
+const MAX_FILL_WINDOW_MINUTES = MINUTES_PER_DAY / 2;
 
 interface TopUpInput {
   targetSoc: number;
@@ -46,19 +54,15 @@ function getSurplusKwh(day: TypicalDay, window: DailyWindow): number {
   );
 }
 
-/** Returns the SOC that lasts from the window's end until the surplus begins. */
-function getMorningSoc(day: TypicalDay, window: DailyWindow): number {
+/** Returns the SOC that lasts from the window's end until the next cheap band. */
+function getLastingSoc(day: TypicalDay, window: DailyWindow): number {
   const periods = rotatePeriods(day.periods, getEndMinute(window));
   const endIndex = periods.findIndex(
-    ({ solarKwh, loadKwh, importP }) =>
-      solarKwh > loadKwh || importP === day.cheapestImportP,
-  );
-  const deficitKwh = sum(
-    periods.slice(0, endIndex).map(period => period.loadKwh - period.solarKwh),
+    ({ importP }) => importP === day.cheapestImportP,
   );
   return (
     day.selfUseSetting.targetSoc +
-    deficitKwh / EFFICIENCY / day.battery.kwhPerSoc
+    getNeededSoc(day, periods.slice(0, endIndex), day.cheapestImportP)
   );
 }
 
@@ -72,12 +76,13 @@ export function calculateTopUp(
     return chargeWindows;
   }
   return chargeWindows.map(window => {
-    const surplusKwh = getSurplusKwh(day, window);
+    const shortfallSoc =
+      window.durationMinutes > MAX_FILL_WINDOW_MINUTES
+        ? 0
+        : settings.targetSoc -
+          getSurplusKwh(day, window) / day.battery.kwhPerSoc;
     const targetSoc = roundUpSoc(
-      Math.max(
-        settings.targetSoc - surplusKwh / day.battery.kwhPerSoc,
-        getMorningSoc(day, window),
-      ),
+      Math.max(shortfallSoc, getLastingSoc(day, window)),
     );
     if (targetSoc >= settings.targetSoc) {
       return window;

@@ -7,7 +7,8 @@ import {
   wrapHalfHour,
 } from './dailyRange';
 import { createDirective, roundUpSoc, SELL_RESERVE_SOC } from './directives';
-import { EFFICIENCY, getDeliveredCostP } from './simulateBattery';
+import { getNeededSoc } from './getNeededSoc';
+import { getDeliveredCostP } from './simulateBattery';
 import type { DailyRange, DailyWindow, Period } from './types';
 import type { TypicalDay } from './typicalDay';
 import { rotatePeriods } from './typicalDay';
@@ -39,17 +40,13 @@ function getSaleFloorSoc(
   const nextChargeIndex = periods.findIndex(({ halfHour }) =>
     chargeHalfHours.has(halfHour),
   );
-  const neededKwh = periods
-    .slice(0, nextChargeIndex)
-    .reduceRight((laterKwh, { loadKwh, solarKwh, importP }) => {
-      const deficitKwh = loadKwh - solarKwh;
-      if (deficitKwh < 0) {
-        return Math.max(0, laterKwh + deficitKwh * EFFICIENCY);
-      }
-      return importP > exportP ? laterKwh + deficitKwh / EFFICIENCY : laterKwh;
-    }, 0);
+  const neededSoc = getNeededSoc(
+    day,
+    periods.slice(0, nextChargeIndex),
+    exportP,
+  );
   const reserveSoc = Math.max(SELL_RESERVE_SOC, day.selfUseSetting.targetSoc);
-  return roundUpSoc(reserveSoc + neededKwh / day.battery.kwhPerSoc);
+  return roundUpSoc(reserveSoc + neededSoc);
 }
 
 /** Grows from `seed` towards the better price, and backwards on a tie. */

@@ -178,6 +178,32 @@ describe('solar-aware charging', () => {
     expect(getSlotAt(plan, '01:00').targetSoc).toBe(30);
   });
 
+  it('keeps enough for an evening that the surplus does not cover', () => {
+    const plan = createTestPlan({
+      settings,
+      history: createHistory(() => 0.4),
+      forecast: createMiddayForecast(5),
+      battery: { capacityKwh: 5 },
+    });
+
+    // 10 % + (1.9 kWh of morning + 3.6 of evening − 2.85 stored) / 5 kWh
+    expect(getSlotAt(plan, '01:00').targetSoc).toBe(65);
+  });
+
+  it('buys only what the peak needs when the cheap band spans the solar hours', () => {
+    const plan = createTestPlan({
+      settings,
+      bands: createBands([
+        ['16:00', 38, 4],
+        ['19:00', 22, 4],
+      ]),
+      history: createHistory(() => 0.6),
+      forecast: createMiddayForecast(10),
+    });
+
+    expect(getSlotAt(plan, '01:00').targetSoc).toBe(30);
+  });
+
   it.each([
     [10, true],
     [100, false],

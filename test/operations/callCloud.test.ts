@@ -1,6 +1,9 @@
 import { accountRepository } from '@/database/accountRepository';
 import { reachabilityRepository } from '@/database/reachabilityRepository';
 import { refreshPlants } from '@/operations/plants/refreshPlants';
+import { callCloud } from '@/operations/session/callCloud';
+import { saveTokens } from '@/operations/session/secrets';
+import { AppError } from '@/utils/AppError';
 
 import { runWithTimers } from '../support/runWithTimers';
 import type { SunsynkContext } from '../support/sunsynk/createSunsynkContext';
@@ -15,7 +18,7 @@ import {
 
 let context: SunsynkContext;
 
-const callCloud = () => runWithTimers(refreshPlants(context.services));
+const readPlants = () => runWithTimers(refreshPlants(context.services));
 
 function countRefreshes() {
   return context.server.requests.filter(
@@ -47,7 +50,7 @@ describe('callCloud', () => {
     context.server.setFault('hang');
     const startedAt = Date.now();
 
-    await expect(callCloud()).rejects.toMatchObject({ code: 'timeout' });
+    await expect(readPlants()).rejects.toMatchObject({ code: 'timeout' });
     expect(Date.now() - startedAt).toBe(15_000);
   });
 
@@ -55,18 +58,29 @@ describe('callCloud', () => {
     context.fakes.network.setOnline(false);
     context.server.requests.length = 0;
 
-    await expect(callCloud()).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(readPlants()).rejects.toMatchObject({ code: 'unreachable' });
     expect(context.server.requests).toEqual([]);
   });
 
   it('marks the cloud unreachable behind captive Wi-Fi, until a call succeeds', async () => {
     const { server, services } = context;
     server.setFault(CAPTIVE_PORTAL);
-    await callCloud().catch(() => {});
+    await readPlants().catch(() => {});
     expect(await reachabilityRepository.get(services.database)).toBe(false);
 
     server.setFault();
-    await callCloud();
+    await readPlants();
+
+    expect(await reachabilityRepository.get(services.database)).toBe(true);
+  });
+
+  it('marks the cloud reachable again when it answers with an error', async () => {
+    const { server, services } = context;
+    server.setFault(CAPTIVE_PORTAL);
+    await readPlants().catch(() => {});
+
+    server.setFault(createHttpError(502));
+    await readPlants().catch(() => {});
 
     expect(await reachabilityRepository.get(services.database)).toBe(true);
   });
@@ -74,8 +88,8 @@ describe('callCloud', () => {
   it('refreshes once after a 401, and retries', async () => {
     context.server.expireAccessToken();
 
-    await callCloud();
-    await callCloud();
+    await readPlants();
+    await readPlants();
 
     expect(countRefreshes()).toBe(1);
   });
@@ -91,32 +105,55 @@ describe('callCloud', () => {
 
   it('stores the rotated refresh token', async () => {
     context.server.expireAccessToken();
-    await callCloud();
+    await readPlants();
     await context.restart();
     context.server.expireAccessToken();
 
-    await expect(callCloud()).resolves.toBeUndefined();
+    await expect(readPlants()).resolves.toBeUndefined();
   });
 
   it('does not refresh after No Permissions', async () => {
     context.server.setFault(NO_PERMISSION);
 
-    await expect(callCloud()).rejects.toMatchObject({ code: 'notPermitted' });
+    await expect(readPlants()).rejects.toMatchObject({ code: 'notPermitted' });
     expect(countRefreshes()).toBe(0);
   });
 
   it('ends the session when the refresh is rejected', async () => {
     context.server.revokeSession();
 
-    await expect(callCloud()).rejects.toMatchObject({ code: 'sessionExpired' });
+    await expect(readPlants()).rejects.toMatchObject({
+      code: 'sessionExpired',
+    });
     expect(await getSessionState()).toEqual(ENDED);
   });
 
   it('ends the session at a second 401', async () => {
     context.server.setFault(limitToPath('/api/', createRefusal(401, '')));
 
-    await expect(callCloud()).rejects.toMatchObject({ code: 'sessionExpired' });
+    await expect(readPlants()).rejects.toMatchObject({
+      code: 'sessionExpired',
+    });
     expect(countRefreshes()).toBe(1);
+  });
+
+  it('keeps a session that was linked while the second 401 was on its way', async () => {
+    const { services } = context;
+    let callCount = 0;
+    const rejectCall = async () => {
+      if (++callCount === 2) {
+        await saveTokens(services, {
+          accessToken: 'new',
+          refreshToken: 'new',
+          expiresAt: 0,
+        });
+      }
+      throw new AppError('unauthorized', 'The token was rejected');
+    };
+
+    await runWithTimers(callCloud(services, rejectCall)).catch(() => {});
+
+    expect(await getSessionState()).toEqual(KEPT);
   });
 
   it.each([
@@ -133,7 +170,7 @@ describe('callCloud', () => {
       context.server.expireAccessToken();
       context.server.setFault(limitToPath(path, fault));
 
-      await expect(callCloud()).rejects.toMatchObject({ code });
+      await expect(readPlants()).rejects.toMatchObject({ code });
       expect(await getSessionState()).toEqual(KEPT);
     },
   );
@@ -141,7 +178,7 @@ describe('callCloud', () => {
   it('keeps the session while the keychain is locked', async () => {
     context.fakes.secureStorage.setState({ isLocked: true });
 
-    await expect(callCloud()).rejects.toMatchObject({
+    await expect(readPlants()).rejects.toMatchObject({
       code: 'secureStorageLocked',
     });
     expect(await getSessionState()).toEqual(KEPT);

@@ -51,26 +51,28 @@ async function callWithToken<Result>(
     await reachabilityRepository.set(services.database, true);
     return result;
   } catch (error) {
-    if (hasErrorCode(error, 'unreachable')) {
-      await reachabilityRepository.set(services.database, false);
+    // A timeout does not show whether the cloud is reachable.
+    if (!hasErrorCode(error, 'timeout')) {
+      const isReachable = !hasErrorCode(error, 'unreachable');
+      await reachabilityRepository.set(services.database, isReachable);
     }
     throw error;
   }
 }
 
-async function callOrEndSession<Result>(
+/** Ends the session for a 401, unless `accessToken` has been replaced since. */
+async function handleFinalError(
   services: Services,
   accessToken: string,
-  call: CloudCall<Result>,
-): Promise<Result> {
-  try {
-    return await callWithToken(services, accessToken, call);
-  } catch (error) {
-    if (hasErrorCode(error, 'unauthorized')) {
-      return endSession(services);
-    }
-    throw error;
+  error: unknown,
+): Promise<never> {
+  if (
+    hasErrorCode(error, 'unauthorized') &&
+    (await readToken(services, 'accessToken')) === accessToken
+  ) {
+    return endSession(services);
   }
+  throw error;
 }
 
 /** Concurrent callers that were rejected with one token share one refresh. */
@@ -84,9 +86,9 @@ function refreshAccessToken(
       return storedToken;
     }
     const refreshToken = await readToken(services, 'refreshToken');
-    const tokens = await callOrEndSession(services, rejectedToken, session =>
+    const tokens = await callWithToken(services, rejectedToken, session =>
       services.cloud.refreshTokens(session, refreshToken),
-    );
+    ).catch(error => handleFinalError(services, rejectedToken, error));
     await saveTokens(services, tokens);
     await accountRepository.set(services.database, {
       ...(await getActiveAccount(services)),
@@ -113,5 +115,9 @@ export async function callCloud<Result>(
     }
   }
   const refreshedToken = await refreshAccessToken(services, accessToken);
-  return callOrEndSession(services, refreshedToken, call);
+  return callWithToken(services, refreshedToken, call).catch(error =>
+    services.runExclusive(SESSION_LOCK, () =>
+      handleFinalError(services, refreshedToken, error),
+    ),
+  );
 }

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 
 import { DayAxis } from '@/components/DayAxis';
+import { Text } from '@/components/ui/Text';
 import {
   HALF_HOURS_PER_DAY,
   MINUTES_PER_HALF_HOUR,
@@ -56,6 +57,7 @@ export function PricePlot({
   const [width, setWidth] = useState(0);
   const columnWidth = width / HALF_HOURS_PER_DAY;
   const series = layOutPrices(prices, height);
+  const isEmpty = prices.length === 0 && faults.length === 0;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ x }) =>
@@ -72,9 +74,14 @@ export function PricePlot({
             exportPrices: describeRuns(series.exportP.runs),
           })}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={{ height }}
+          style={[styles.canvas, { height }]}
         >
-          {width > 0 && (
+          {isEmpty && (
+            <Text variant="caption" align="center">
+              {t('tariff.chart.empty')}
+            </Text>
+          )}
+          {!isEmpty && width > 0 && (
             <Svg width={width} height={height}>
               {selectedIndex !== undefined && (
                 <Rect
@@ -115,4 +122,7 @@ export function PricePlot({
   );
 }
 
-const styles = StyleSheet.create({ plot: { gap: 6 } });
+const styles = StyleSheet.create({
+  plot: { gap: 6 },
+  canvas: { justifyContent: 'center' },
+});

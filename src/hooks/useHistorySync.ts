@@ -9,7 +9,7 @@ import { usePlant } from './usePlant';
 /** The logger's default upload interval. */
 const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface HistorySync {
+interface HistorySync {
   /** True once an attempt has succeeded or failed. */
   isSettled: boolean;
   /** The failure of the latest attempt. */

@@ -17,7 +17,7 @@ import type { HistoryView } from './useHistorySync';
 import { useHistorySync } from './useHistorySync';
 import { usePlant } from './usePlant';
 
-export interface ReportPage {
+interface ReportPage {
   /** The months that have data, newest first. */
   stats: MonthlyStat[];
   loadedMonthCount: number;

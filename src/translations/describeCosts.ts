@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { CostEstimate } from '@/types/report';
 import { formatMoney } from '@/utils/format';
 
-export interface CostLine {
+interface CostLine {
   label: string;
   amount: string;
 }

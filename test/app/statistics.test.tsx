@@ -107,7 +107,7 @@ it('shows the values of a tapped bar', async () => {
 it('reads the values of a bar to a screen reader', async () => {
   await renderStatistics();
   await showMonth();
-  const chart = screen.getByRole('slider', { name: 'Grid' });
+  const chart = screen.getByRole('adjustable', { name: 'Grid' });
 
   fireEvent(chart, 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },

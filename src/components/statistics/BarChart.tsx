@@ -91,7 +91,8 @@ export function BarChart({
     <GestureDetector gesture={tap} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t(`statistics.charts.${name}`)}
         aria-valuemin={0}
         aria-valuemax={groups.length}

@@ -10,7 +10,7 @@ const MAX_BAR_RADIUS = 4;
 /** Makes a measured zero visible, so that it differs from a gap. */
 const MIN_BAR_HEIGHT = 1.5;
 
-export interface PlotSize {
+interface PlotSize {
   width: number;
   height: number;
 }

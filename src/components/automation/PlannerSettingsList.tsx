@@ -10,7 +10,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { getLocation } from '@/domain/automation/blockers';
-import { getPlannerSettings } from '@/domain/automation/createPlanInput';
+import {
+  getPlannerSettings,
+  getPlanningBands,
+} from '@/domain/automation/createPlanInput';
 import { SELL_RESERVE_SOC } from '@/domain/planner/directives';
 import { isSolarAwareCheaper } from '@/domain/planner/getDefaultPlannerSettings';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -23,16 +26,18 @@ import type { AutomationProps } from './AutomationProps';
 import { ChargeTargetSheet } from './ChargeTargetSheet';
 
 function getSolarDescriptionKey(
-  { details, tariff }: AutomationRecords,
+  records: AutomationRecords,
   isSolarAware: boolean,
 ): 'noLocation' | 'on' | 'off' | 'offIsCheaper' {
-  if (!getLocation(details)) {
+  if (!getLocation(records.details)) {
     return 'noLocation';
   }
   if (isSolarAware) {
     return 'on';
   }
-  return isSolarAwareCheaper(tariff?.bands ?? []) ? 'off' : 'offIsCheaper';
+  return isSolarAwareCheaper(getPlanningBands(records))
+    ? 'off'
+    : 'offIsCheaper';
 }
 
 export function PlannerSettingsList({

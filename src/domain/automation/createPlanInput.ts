@@ -1,19 +1,30 @@
 import type { AutomationRecords, PlanBasis } from '@/types/automation';
 import type { PlanInput, PlannerSettings } from '@/types/plan';
+import type { Band } from '@/types/tariff';
 
 import { getDefaultPlannerSettings } from '../planner/getDefaultPlannerSettings';
 import { isCheckedConditionMet } from '../rules/socCondition';
 import { findPlanningBlocker } from './blockers';
 import { getOwnerSlots } from './ownership';
 
-export function getPlannerSettings({
+/** A site that was installed without export earns nothing from it. */
+export function getPlanningBands({
   tariff,
   controls,
-  settings,
-}: AutomationRecords): PlannerSettings {
+}: AutomationRecords): Band[] {
+  const bands = tariff?.bands ?? [];
+  return controls?.state.missingBaselines.includes('export')
+    ? bands.map(band => ({ ...band, exportP: 0 }))
+    : bands;
+}
+
+export function getPlannerSettings(
+  records: AutomationRecords,
+): PlannerSettings {
+  const { controls, settings } = records;
   const supportsSell = controls?.state.limits.supportsSell ?? true;
   const plannerSettings = {
-    ...getDefaultPlannerSettings(tariff?.bands ?? [], { supportsSell }),
+    ...getDefaultPlannerSettings(getPlanningBands(records), { supportsSell }),
     ...settings.choices,
   };
   return {
@@ -55,7 +66,7 @@ export function createPlanInput(
       ...overrides,
       exportOn: overrides.exportOn || controls.blocks.export?.source === 'rule',
     },
-    bands: records.tariff?.bands ?? [],
+    bands: getPlanningBands(records),
     ownerSlots: getOwnerSlots(records, controls),
     dispatchSlots: records.dispatchSlots,
     rules: records.rules,

@@ -71,15 +71,18 @@ export function listBoundaries({ windows, bumps, rules }: Layers): number[] {
   return [...new Set(minutes)].sort((first, second) => first - second);
 }
 
-/** With Charge off, a sale could not be bought back, so the table makes none. */
-function applyChargeToggle(
+/**
+ * With Charge off, a sale could not be bought back. With Export off, only its
+ * floor would be left. In both cases the table makes none.
+ */
+function applyToggles(
   { overrides }: PlanInput,
   directive: Directive,
   base: Directive,
 ): Directive {
   const isPlannedSale =
     directive.action === 'sell' && directive.reason !== 'ownerSchedule';
-  return isPlannedSale && !overrides.chargeOn
+  return isPlannedSale && !(overrides.chargeOn && overrides.exportOn)
     ? { ...directive, setting: base.setting }
     : directive;
 }
@@ -95,7 +98,7 @@ function combineLayers(
     windows.find(window => containsMinute(window, minute))?.directive ?? base;
   const bumped = addBumpSlots(input, planned, bumps);
   const ruled = rules.length > 0 ? applyRules(input, bumped, rules) : bumped;
-  return applyChargeToggle(input, ruled, base);
+  return applyToggles(input, ruled, base);
 }
 
 /** Treats every layer as daily, as the inverter does once it is written. */

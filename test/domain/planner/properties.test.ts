@@ -46,11 +46,14 @@ describe('every plan', () => {
     });
   });
 
-  it('sells nothing with Charge off', () => {
-    checkPlans(({ slots }, { overrides }) => {
-      expect(slots.some(slot => slot.sell) && !overrides.chargeOn).toBe(false);
-    });
-  });
+  it.each(['chargeOn', 'exportOn'] as const)(
+    'sells nothing unless %s',
+    toggle => {
+      checkPlans(({ slots }, { overrides }) => {
+        expect(slots.some(slot => slot.sell) && !overrides[toggle]).toBe(false);
+      });
+    },
+  );
 
   it('lists the next 24 hours without a gap', () => {
     checkPlans(({ windows }, { now }) => {

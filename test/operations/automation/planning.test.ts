@@ -6,11 +6,17 @@ import {
 } from '@/operations/automation/changeAutomation';
 import { refreshPlan, replan } from '@/operations/automation/replan';
 import { setOverride } from '@/operations/control/setOverride';
+import { removeTariff } from '@/operations/tariff/removeTariff';
 import type { InverterMode } from '@/types/control';
 import { createFakePlant } from '@dev/fakes/cloud/plants';
 
-import { getWinterTime, setUpAutomation } from '../../support/automation';
+import {
+  getWinterTime,
+  NIGHT_BANDS,
+  setUpAutomation,
+} from '../../support/automation';
 import { createSlots, PLANT_ID } from '../../support/builders';
+import { waitForPlan } from '../../support/waitForPlan';
 
 describe('with the master switch off', () => {
   it('stores a preview and writes nothing', async () => {
@@ -124,6 +130,29 @@ describe('with the master switch on', () => {
     expect((await readState()).plan?.windows).toContainEqual(
       expect.objectContaining({ action: 'charge', blockedBy: 'chargeOn' }),
     );
+  });
+
+  it('gives the owner’s table back when the tariff is deleted', async () => {
+    const { services, getInverter } = await setUpAutomation();
+
+    await removeTariff(services, PLANT_ID);
+    await waitForPlan(services, PLANT_ID);
+
+    expect(getInverter().slots).toEqual(createSlots());
+  });
+
+  it('leaves room for solar on a site installed without export', async () => {
+    const { getSlotAt } = await setUpAutomation({
+      bands: NIGHT_BANDS.map(band => ({ ...band, exportP: 15 })),
+      plant: {
+        overrides: { chargeOn: true, dischargeOn: true, exportOn: false },
+        missingBaselines: ['export'],
+      },
+      prepareFakes: ({ forecastSource }) =>
+        forecastSource.setState({ clearSkyIndex: 1 }),
+    });
+
+    expect(getSlotAt('02:00').targetSoc).toBeLessThan(100);
   });
 
   it('stores an offline failure and keeps the plan', async () => {

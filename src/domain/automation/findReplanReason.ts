@@ -5,7 +5,7 @@ import type { WriteReason } from '@/types/control';
 import type { PlanInput, PlanProposal } from '@/types/plan';
 import type { ScheduleSlot } from '@/types/schedule';
 import type { Timestamp } from '@/types/time';
-import { HOUR_MS } from '@/utils/duration';
+import { DAY_MS, HOUR_MS } from '@/utils/duration';
 import { toPlantMoment } from '@/utils/plantTime';
 
 import { createPlan } from '../planner/createPlan';
@@ -15,6 +15,9 @@ const DAILY_PLAN_HOUR = 16;
 /** Each attempt may write to the inverter's flash memory, which wears. */
 const MAX_PROMPT_ATTEMPT_COUNT = 3;
 const RETRY_BACK_OFF_MS = 6 * HOUR_MS;
+
+/** A source can fail for months, and a summer plan buys too little in winter. */
+const MAX_KEPT_PLAN_AGE_MS = 3 * DAY_MS;
 
 const REASONS_BY_FIELD: [keyof PlanBasis, WriteReason][] = [
   ['isActive', 'automationOn'],
@@ -94,7 +97,7 @@ function findUrgentReason(
 /**
  * Returns undefined when the stored plan stands. A plan that differs only
  * because the SOC has moved waits for 16:00, so that checks cause few writes.
- * While a source fails, only an urgent reason replaces the stored plan.
+ * While a source fails, only an urgent reason replaces a recent plan.
  */
 export function findReplanReason(
   state: AutomationState,
@@ -104,15 +107,19 @@ export function findReplanReason(
   if (requestedReason && requestedReason !== 'dailyPlan') {
     return requestedReason;
   }
+  const { input, basis, proposal, inverterSlots } = candidate;
+  const createdAt = state.plan?.createdAt ?? 0;
+  const isPlanKept =
+    state.sourceFailures.length > 0 &&
+    input.now - createdAt < MAX_KEPT_PLAN_AGE_MS;
   const urgentReason = findUrgentReason(state, candidate);
-  if (urgentReason || state.sourceFailures.length > 0) {
+  if (urgentReason || isPlanKept) {
     return urgentReason;
   }
-  const { input, basis, proposal, inverterSlots } = candidate;
   const needsNoWrite =
     !basis.isActive || isEqual(proposal.slots, inverterSlots);
   const isDue =
     requestedReason === 'dailyPlan' ||
-    (state.plan?.createdAt ?? 0) < getLatestDailyPlanTime(input);
+    createdAt < getLatestDailyPlanTime(input);
   return needsNoWrite || isDue ? 'dailyPlan' : undefined;
 }

@@ -84,6 +84,19 @@ describe('while the supplier fails', () => {
     });
   });
 
+  it('follows the weather again once the last plan is three days old', async () => {
+    const { fakes, checkAt, getSlotAt } = await setUpAutomation({
+      prepareFakes: ({ forecastSource }) =>
+        forecastSource.setState({ clearSkyIndex: 1 }),
+    });
+    fakes.tariffFeed.setState({ fault: 'rejected' });
+    fakes.forecastSource.setState({ clearSkyIndex: 0 });
+
+    await checkAt('16:05', 3);
+
+    expect(getSlotAt('02:00').targetSoc).toBe(100);
+  });
+
   it('removes a bump slot that has ended', async () => {
     const { fakes, checkAt, getSlotAt } = await setUpSunnyWithBump();
     fakes.tariffFeed.setState({ fault: 'unreachable' });

@@ -13,11 +13,12 @@ describe('getReminderTime', () => {
     ['the evening before a night expiry', 'bumpSlot', '18T05:30', '17T21:00'],
     ['at the expiry when that is close', 'rule', '17T15:00', '17T15:00'],
     [
-      'at the end of an export block',
+      'one missed check after an export block',
       'solarExportBlock',
       '17T19:00',
-      '17T19:00',
+      '17T19:30',
     ],
+    ['the morning after a clock change', 'clockChange', '18T01:00', '18T09:00'],
   ] as const)('reminds %s', (_, cause, expiry, expected) => {
     const at = Date.parse(`2026-06-${expiry}+01:00`);
 

@@ -2,6 +2,7 @@ import { accountRepository } from '@/database/accountRepository';
 import { listPlants } from '@/database/plantRepository';
 import { snapshotRepository } from '@/database/snapshotRepository';
 import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
+import { unlinkAccount } from '@/operations/session/unlinkAccount';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import {
@@ -68,6 +69,15 @@ it('tells the owner once when the session expires', async () => {
   await checkAt('12:15', 1);
 
   expect(listFiredTitles()).toEqual(['Your Sunsynk session has ended']);
+});
+
+it('reports no ended session when the owner unlinks during it', async () => {
+  const { services, listFiredTitles } = await setUpAutomation();
+  const widget = { ...services.widget, update: () => unlinkAccount(services) };
+
+  await runPeriodicCheck({ ...services, widget });
+
+  expect(listFiredTitles()).toEqual([]);
 });
 
 it('raises an alert although the controls cannot be read', async () => {
@@ -178,4 +188,37 @@ it('turns automation off and keeps the tariff when Pro ends', async () => {
     settings: { isEnabled: false },
     tariff: { id: 'tariff' },
   });
+});
+
+it('tells the owner once that automation has stopped when Pro ends', async () => {
+  const { fakes, checkAt, listFiredTitles } = await setUpAutomation();
+  fakes.billing.setPro(false);
+
+  await checkAt('12:15');
+  await checkAt('12:15', 1);
+
+  expect(listFiredTitles()).toEqual([
+    'Automation has stopped at Maple Cottage',
+  ]);
+});
+
+it('says nothing when Pro ends with automation off', async () => {
+  const { fakes, checkAt, listFiredTitles } = await setUpAutomation({
+    isEnabled: false,
+  });
+  fakes.billing.setPro(false);
+
+  await checkAt('12:15');
+
+  expect(listFiredTitles()).toEqual([]);
+});
+
+it('leaves automation on when the phone wakes offline long after a renewal', async () => {
+  const { services, fakes, readRecords } = await setUpAutomation();
+  fakes.clock.set(Date.parse('2027-01-01T12:00Z'));
+  fakes.network.setOnline(false);
+
+  await runPeriodicCheck(services);
+
+  expect((await readRecords()).settings.isEnabled).toBe(true);
 });

@@ -8,7 +8,7 @@ export function getReminderTime(
   kind: OverrideKind,
 ): Timestamp | undefined {
   const block = blocks[kind];
-  if (!block || block.source === 'rule' || state.access !== 'write') {
+  if (!block || state.access !== 'write') {
     return undefined;
   }
   const isInstalledWithoutExport =

@@ -1,10 +1,18 @@
 import type { PlanExpiry } from '@/types/automation';
-import type { PlanProposal } from '@/types/plan';
+import type { ExpiryCause, PlanProposal } from '@/types/plan';
 import type { Timestamp } from '@/types/time';
-import { HOUR_MS } from '@/utils/duration';
+import { HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
 import { toPlantMoment } from '@/utils/plantTime';
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
+/**
+ * No plan made before these expiries corrects them. The delay lets a check do
+ * so first, and moves the reminder of a clock change out of the night.
+ */
+const REMINDER_DELAYS_MS: Partial<Record<ExpiryCause, number>> = {
+  solarExportBlock: HALF_HOUR_MS,
+  clockChange: 8 * HOUR_MS,
+};
 const FIRST_REMINDER_HOUR = 8;
 const LAST_REMINDER_HOUR = 21;
 
@@ -34,9 +42,9 @@ export function getReminderTime(
   now: Timestamp,
   timeZone: string,
 ): Timestamp {
-  // An export block cannot be released before its rule ends.
-  if (cause === 'solarExportBlock') {
-    return at;
+  const delayMs = REMINDER_DELAYS_MS[cause];
+  if (delayMs !== undefined) {
+    return at + delayMs;
   }
   const leadTime = at - REMINDER_LEAD_MS;
   const times = [avoidNight(leadTime, timeZone), leadTime];

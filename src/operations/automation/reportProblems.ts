@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import { raiseAlert } from '@/operations/alerts/raiseAlert';
 import type { WriteBlocker, WriteFailure } from '@/types/automation';
+import type { Plant } from '@/types/plant';
 import type { Services } from '@/types/services';
 
 export function reportPause(
@@ -34,4 +35,18 @@ export async function reportWriteFailure(
     const reason = i18next.t('automation.failure.alert');
     await raiseAlert(services, { type: 'planFailed', plantId, reason });
   }
+}
+
+/** A plain notification, because alerts and the Automation screen need Pro. */
+export function reportProEnded(
+  { notifier }: Services,
+  plant: Plant,
+): Promise<void> {
+  return notifier.notify({
+    id: `proEnded:${plant.id}`,
+    channel: 'automation',
+    title: i18next.t('automation.proEnded.title', { plant: plant.name }),
+    body: i18next.t('automation.proEnded.body'),
+    target: { plantId: plant.id, screen: 'Dashboard' },
+  });
 }

@@ -4,20 +4,25 @@ import type { Services } from '@/types/services';
 
 import { patchSettings, readAutomationRecords } from './automationRecords';
 import { cancelObsoleteReminder } from './checkOwnership';
+import { reportProEnded } from './reportProblems';
 import {
   hasSolarExportBlock,
   releaseSolarExportBlock,
 } from './solarExportBlock';
 
-/** Turns the master switch off. The table and its expiry reminder stay. */
+/**
+ * For a plant without Pro, or with the master switch already off. The table and
+ * its expiry reminder stay.
+ */
 export async function stopPlantAutomation(
   services: Services,
   plantId: string,
 ): Promise<void> {
   const records = await readAutomationRecords(services, plantId);
-  const { settings, controls } = records;
+  const { plant, settings, controls } = records;
   if (settings.isEnabled) {
     await patchSettings(services, plantId, { isEnabled: false });
+    await reportProEnded(services, plant);
   }
   if (!controls) {
     return;

@@ -2,6 +2,7 @@ import { accountRepository } from '@/database/accountRepository';
 import { lastCheckRepository } from '@/database/lastCheckRepository';
 import { plantRefreshRepository } from '@/database/plantRefreshRepository';
 import { listPlants } from '@/database/plantRepository';
+import { reachabilityRepository } from '@/database/reachabilityRepository';
 import { evaluateAlerts } from '@/operations/alerts/evaluateAlerts';
 import { clearAlert, raiseAlert } from '@/operations/alerts/raiseAlert';
 import { updateOverrideReminders } from '@/operations/alerts/updateOverrideReminders';
@@ -69,6 +70,14 @@ async function refreshPlantsIfDue(
   }
 }
 
+/** An account that the owner has unlinked has not expired. */
+async function updateSessionAlert(services: Services): Promise<void> {
+  const account = await accountRepository.get(services.database);
+  await (account?.isSessionExpired
+    ? raiseAlert(services, { type: 'sessionExpired' })
+    : clearAlert(services, 'sessionExpired'));
+}
+
 async function checkAccount(
   services: Services,
   runStep: RunStep,
@@ -79,22 +88,21 @@ async function checkAccount(
       runStep(readPlant(services, plantId)),
       runStep(refreshControls(services, plantId)),
     ]);
-    await runStep(updateOverrideReminders(services, plantId));
   }
   await runStep(updateWidget(services));
 
   if (await hasPro(services)) {
     // In parallel, because one plant's write can take 90 s to confirm.
     await Promise.all(plantIds.map(id => runStep(replan(services, id))));
-  } else {
+  } else if (await reachabilityRepository.get(services.database)) {
+    // Without a connection, the store could not have confirmed a renewal.
     await runStep(stopAutomation(services));
   }
+  for (const plantId of plantIds) {
+    await runStep(updateOverrideReminders(services, plantId));
+  }
   await runStep(refreshPlantsIfDue(services, runStep));
-  await runStep(
-    (await hasActiveSession(services))
-      ? clearAlert(services, 'sessionExpired')
-      : raiseAlert(services, { type: 'sessionExpired' }),
-  );
+  await runStep(updateSessionAlert(services));
 }
 
 /**
@@ -116,7 +124,8 @@ export function runPeriodicCheck(services: Services): Promise<void> {
       await checkAccount(services, runStep);
     }
     const unexpectedError = errors.find(error => !(error instanceof AppError));
-    if (unexpectedError) {
+    // Unlinking deletes the records that the remaining steps expect.
+    if (unexpectedError && (await accountRepository.get(services.database))) {
       throw unexpectedError;
     }
   });

@@ -142,6 +142,29 @@ describe('a solar export block', () => {
     expect(getInverter().overrides.exportOn).toBe(true);
   });
 
+  it('keeps a reminder when its release fails', async () => {
+    const { fakes, checkAt } = await setUpAutomation({
+      rules: [{ ...SOLAR_RULE, start: '13:00' }],
+    });
+    await checkAt('13:05');
+    fakes.cloud.setState({ writeFault: 'refused' });
+
+    await checkAt('16:05');
+
+    expect(fakes.notifier.getState().scheduled).toMatchObject([
+      { title: 'Export is still off at Maple Cottage' },
+    ]);
+  });
+
+  it('leaves no reminder once it is released', async () => {
+    const { fakes, checkAt } = await setUpBlocked();
+    await checkAt('12:15');
+
+    await checkAt('16:15');
+
+    expect(fakes.notifier.getState().scheduled).toEqual([]);
+  });
+
   it('does not undo a toggle that the owner turned off before it', async () => {
     const { services, checkAt, getInverter } = await setUpAutomation({
       rules: [{ ...SOLAR_RULE, start: '13:00' }],

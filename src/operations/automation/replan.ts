@@ -57,6 +57,7 @@ async function planPlant(
  * Plans the plant and, with the master switch on, writes the table. Without a
  * `reason`, the stored plan is replaced only if a new one is due. A failure of
  * the inverter or a source is stored in the automation state, not thrown.
+ * Without Pro it leaves the switch to the check, which asks the store first.
  */
 export function replan(
   services: Services,
@@ -66,12 +67,11 @@ export function replan(
   return services.runExclusive(`plan:${plantId}`, async () => {
     try {
       const records = await readAutomationRecords(services, plantId);
-      const isInUse = records.settings.isEnabled || hasPlanningGoal(records);
-      if (isInUse && (await hasPro(services))) {
+      if (!records.settings.isEnabled && !hasPlanningGoal(records)) {
+        await stopPlantAutomation(services, plantId);
+      } else if (await hasPro(services)) {
         await updateSnapshot(services, records);
         await planPlant(services, records.plant, reason);
-      } else {
-        await stopPlantAutomation(services, plantId);
       }
     } catch (error) {
       const checkFailure = getErrorCode(error);

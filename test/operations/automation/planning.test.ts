@@ -4,6 +4,7 @@ import {
   changePlannerSettings,
   startAutomation,
 } from '@/operations/automation/changeAutomation';
+import { addExtraSlot } from '@/operations/automation/changeExtraSlots';
 import { refreshPlan, replan } from '@/operations/automation/replan';
 import { setOverride } from '@/operations/control/setOverride';
 import { removeTariff } from '@/operations/tariff/removeTariff';
@@ -130,6 +131,30 @@ describe('with the master switch on', () => {
     expect((await readState()).plan?.windows).toContainEqual(
       expect.objectContaining({ action: 'charge', blockedBy: 'chargeOn' }),
     );
+  });
+
+  it('stays on when a replan precedes the store’s answer after a long sleep', async () => {
+    const { services, fakes, readRecords } = await setUpAutomation();
+    fakes.clock.set(Date.parse('2027-01-01T12:00Z'));
+
+    await replan(services, PLANT_ID);
+
+    expect((await readRecords()).settings.isEnabled).toBe(true);
+  });
+
+  it('drops the owner’s extra slots with the tariff', async () => {
+    const { services, getSlotAt } = await setUpAutomation();
+    await addExtraSlot(services, PLANT_ID, {
+      date: '2026-11-18',
+      start: '14:00',
+      end: '15:00',
+      importP: 0,
+    });
+
+    await removeTariff(services, PLANT_ID);
+    await waitForPlan(services, PLANT_ID);
+
+    expect(getSlotAt('14:30').gridCharge).toBe(false);
   });
 
   it('gives the owner’s table back when the tariff is deleted', async () => {

@@ -13,7 +13,7 @@ import { patchState, readAutomationRecords } from './automationRecords';
 import { readSolarInputs } from './readSolarInputs';
 import { reconcilePlan } from './reconcilePlan';
 import { refreshSupplierData } from './refreshSupplierData';
-import { stopPlantAutomation } from './stopAutomation';
+import { cleanUpAutomation } from './stopAutomation';
 
 const MAX_SNAPSHOT_AGE_MS = MINUTE_MS;
 
@@ -68,7 +68,7 @@ export function replan(
     try {
       const records = await readAutomationRecords(services, plantId);
       if (!records.settings.isEnabled && !hasPlanningGoal(records)) {
-        await stopPlantAutomation(services, plantId);
+        await cleanUpAutomation(services, plantId);
       } else if (await hasPro(services)) {
         await updateSnapshot(services, records);
         await planPlant(services, records.plant, reason);

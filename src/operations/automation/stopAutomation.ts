@@ -10,20 +10,13 @@ import {
   releaseSolarExportBlock,
 } from './solarExportBlock';
 
-/**
- * For a plant without Pro, or with the master switch already off. The table and
- * its expiry reminder stay.
- */
-export async function stopPlantAutomation(
+/** For a plant that is not planned: releases a rule's block, and keeps the table. */
+export async function cleanUpAutomation(
   services: Services,
   plantId: string,
 ): Promise<void> {
   const records = await readAutomationRecords(services, plantId);
-  const { plant, settings, controls } = records;
-  if (settings.isEnabled) {
-    await patchSettings(services, plantId, { isEnabled: false });
-    await reportProEnded(services, plant);
-  }
+  const { controls } = records;
   if (!controls) {
     return;
   }
@@ -31,6 +24,18 @@ export async function stopPlantAutomation(
   if (hasSolarExportBlock(controls)) {
     await runInWriteQueue(services, plantId, releaseSolarExportBlock);
   }
+}
+
+async function stopPlantAutomation(
+  services: Services,
+  plantId: string,
+): Promise<void> {
+  const { plant, settings } = await readAutomationRecords(services, plantId);
+  if (settings.isEnabled) {
+    await patchSettings(services, plantId, { isEnabled: false });
+    await reportProEnded(services, plant);
+  }
+  await cleanUpAutomation(services, plantId);
 }
 
 /** For when Pro ends. A release that fails is repeated by the next check. */

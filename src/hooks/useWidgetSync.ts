@@ -15,6 +15,7 @@ export function useWidgetSync(): void {
   const activePlantId = usePreference('activePlantId');
   const powerUnit = usePreference('powerUnit');
   useEffect(() => {
-    void updateWidget(services);
+    // After a failure, the next reading updates the widget.
+    updateWidget(services).catch(() => undefined);
   }, [services, account, widgetPlantId, activePlantId, powerUnit]);
 }

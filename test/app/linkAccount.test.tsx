@@ -6,7 +6,7 @@ import { listPlants } from '@/database/plantRepository';
 import { TEST_LOGIN } from '@dev/testLogins';
 
 import { PLANT_ID } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { findTab, renderApp } from '../support/renderApp';
 
 async function submitLogin(changes = {}) {
   const { username, password } = { ...TEST_LOGIN, ...changes };
@@ -100,7 +100,7 @@ it('keeps the records when the same account is linked again', async () => {
 
   await submitLogin();
 
-  await screen.findByRole('tab', { name: 'Dashboard' });
+  await findTab('Dashboard');
   expect(await correctionRepository.get(services.database, PLANT_ID)).toEqual({
     lat: 50,
   });

@@ -4,7 +4,7 @@ import type { NotificationTarget } from '@/types/notification';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import { pressButton } from '../support/pressButton';
-import { renderApp } from '../support/renderApp';
+import { findTab, renderApp } from '../support/renderApp';
 
 const OTHER_PLANT_TARGET: NotificationTarget = {
   plantId: PLANT_IDS.parallel,
@@ -12,7 +12,7 @@ const OTHER_PLANT_TARGET: NotificationTarget = {
 };
 
 function findSelectedTab(name: string) {
-  return screen.findByRole('tab', { name, selected: true });
+  return findTab(name, { selected: true });
 }
 
 it('opens another plant’s screen while the app runs', async () => {

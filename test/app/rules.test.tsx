@@ -9,7 +9,7 @@ import type { Rule } from '@/types/rule';
 import { createLimits, PLANT_ID } from '../support/builders';
 import { fillFields, pressControl } from '../support/formActions';
 import { pressButton } from '../support/pressButton';
-import { renderApp } from '../support/renderApp';
+import { findTab, renderApp } from '../support/renderApp';
 
 const CHARGE = 'Every day 16:00–19:00: charge from grid to 100%';
 const HOLD = 'Every day 16:00–19:00: block discharge';
@@ -125,9 +125,7 @@ describe('the rule list', () => {
 
     await pressButton('Go to Automation');
 
-    expect(
-      await screen.findByRole('tab', { name: 'Automation' }),
-    ).toBeSelected();
+    expect(await findTab('Automation')).toBeSelected();
   });
 
   it('disables Add rule at 50 rules, and says why', async () => {

@@ -6,7 +6,7 @@ import { DAY_MS, sleep } from '@/utils/duration';
 import { createAlertEvent, grantNotifications } from '../support/alerts';
 import type { TestContext } from '../support/createTestServices';
 import { pressButton } from '../support/pressButton';
-import { openTab, renderApp } from '../support/renderApp';
+import { findTab, openTab, renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
 
 /** Makes the cached entitlement the slowest read of the launch. */
@@ -28,7 +28,7 @@ describe('the ad', () => {
     async (_, isPro, expectedCount) => {
       await renderApp({ isPro, prepare: delayEntitlementRead });
 
-      await screen.findByRole('tab', { name: 'Dashboard' });
+      await findTab('Dashboard');
 
       expect(screen.queryAllByTestId('ad-slot')).toHaveLength(expectedCount);
     },
@@ -52,7 +52,7 @@ describe('the ad', () => {
 
   it('returns when Pro ends', async () => {
     const { fakes } = await renderApp({ isPro: true });
-    await screen.findByRole('tab', { name: 'Dashboard' });
+    await findTab('Dashboard');
 
     fakes.billing.setPro(false);
     await returnToForeground();
@@ -125,9 +125,7 @@ describe('Settings', () => {
     await pressButton('Upgrade to Pro');
     await pressButton('Continue to Automation');
 
-    expect(
-      await screen.findByRole('tab', { name: 'Automation', selected: true }),
-    ).toBeOnTheScreen();
+    expect(await findTab('Automation', { selected: true })).toBeOnTheScreen();
   });
 
   it('restores a purchase', async () => {

@@ -6,6 +6,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -37,8 +38,17 @@ export interface RenderedApp extends TestContext {
   restartApp(tab?: string): Promise<RenderedApp>;
 }
 
+export function findTab(name: string, state: { selected?: boolean } = {}) {
+  return waitFor(() =>
+    within(screen.getByTestId('tab-bar')).getByRole('button', {
+      name,
+      ...state,
+    }),
+  );
+}
+
 export async function openTab(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  fireEvent.press(await findTab(name));
 }
 
 async function mountApp(

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -13,7 +14,7 @@ export function useErrorRecording(): void {
     () =>
       queryClient.getMutationCache().subscribe(event => {
         if (event.type === 'updated' && event.action.type === 'error') {
-          void recordError(services);
+          void ignoreRejection(recordError(services));
         }
       }),
     [services, queryClient],

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { setOverride } from '@/operations/control/setOverride';
@@ -27,7 +28,7 @@ export function useOverrideChange(): UseMutationResult<
         refresh();
         // At most one system prompt: a toggle that is off needs its reminder.
         if (change.isOn) {
-          void recordSuccessfulSave(services);
+          void ignoreRejection(recordSuccessfulSave(services));
         } else {
           requestPermission();
         }

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import type { QueryFilters } from '@tanstack/react-query';
 import {
   focusManager,
@@ -33,7 +34,7 @@ export function useQuerySubscriptions(): void {
   useEffect(() => {
     const setOnline = (isOnline: boolean): void =>
       onlineManager.setOnline(isOnline);
-    void network.isOnline().then(setOnline);
+    void ignoreRejection(network.isOnline().then(setOnline));
     return network.subscribe(setOnline);
   }, [network]);
 

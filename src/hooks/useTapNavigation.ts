@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 
@@ -21,13 +22,17 @@ export function useTapNavigation(): void {
   const [target, setTarget] = useState<Required<NotificationTarget>>();
 
   useEffect(() => {
-    async function handleTap(tapped: NotificationTarget): Promise<void> {
+    async function selectTarget(tapped: NotificationTarget): Promise<void> {
       const resolved = await resolveTapTarget(services, tapped);
       if (resolved) {
         updatePreferences({ activePlantId: resolved.plantId });
         setTarget(resolved);
       }
     }
+    function handleTap(tapped: NotificationTarget): void {
+      void ignoreRejection(selectTarget(tapped));
+    }
+
     const unsubscribeNotifier = services.notifier.subscribeToTaps(handleTap);
     const unsubscribeWidget = services.widget.subscribeToTaps(plantId =>
       handleTap({ plantId, screen: 'Dashboard' }),

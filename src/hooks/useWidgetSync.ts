@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { useEffect } from 'react';
 
 import { accountRepository } from '@/database/accountRepository';
@@ -16,6 +17,6 @@ export function useWidgetSync(): void {
   const powerUnit = usePreference('powerUnit');
   useEffect(() => {
     // After a failure, the next reading updates the widget.
-    updateWidget(services).catch(() => undefined);
+    void ignoreRejection(updateWidget(services));
   }, [services, account, widgetPlantId, activePlantId, powerUnit]);
 }

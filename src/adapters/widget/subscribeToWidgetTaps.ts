@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { Linking } from 'react-native';
 
 import { parseWidgetUrl } from '@/domain/widget/widgetUrl';
@@ -13,7 +14,7 @@ export function subscribeToWidgetTaps(
     }
   }
 
-  void Linking.getInitialURL().then(reportUrl);
+  void ignoreRejection(Linking.getInitialURL().then(reportUrl));
   const subscription = Linking.addEventListener('url', ({ url }) =>
     reportUrl(url),
   );

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { listEnergyIntervals } from '@/database/energyIntervalRepository';
 import { forecastRepository } from '@/database/forecastRepository';
 import { getLocation } from '@/domain/automation/blockers';
@@ -27,7 +28,7 @@ function waitUntilSettled(
 ): Promise<void> {
   return new Promise(resolve => {
     const timer = setTimeout(resolve, timeoutMs);
-    void Promise.allSettled([task]).then(() => {
+    void ignoreRejection(task).then(() => {
       clearTimeout(timer);
       resolve();
     });

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { hasPlanningGoal } from '@/domain/automation/blockers';
 import { runInWriteQueue } from '@/operations/control/writeQueue';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
@@ -25,7 +26,7 @@ async function updateSnapshot(
   if (!snapshot) {
     await refreshSnapshot(services, plant.id);
   } else if (services.clock.now() - snapshot.fetchedAt > MAX_SNAPSHOT_AGE_MS) {
-    await Promise.allSettled([refreshSnapshot(services, plant.id)]);
+    await ignoreRejection(refreshSnapshot(services, plant.id));
   }
 }
 
@@ -81,6 +82,15 @@ export function replan(
       }
     }
   });
+}
+
+/** Returns at once. A failure is shown from the stored automation state. */
+export function startReplan(
+  services: Services,
+  plantId: string,
+  reason: WriteReason,
+): void {
+  void ignoreRejection(replan(services, plantId, reason));
 }
 
 /** For the screen, which shows the next 24 hours and so needs a recent plan. */

@@ -1,3 +1,4 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { listPlants } from '@/database/plantRepository';
 import { reviewRepository } from '@/database/reviewRepository';
 import {
@@ -23,7 +24,7 @@ export function recordSuccessfulSave(services: Services): Promise<void> {
     if (isReviewDue(progress, now)) {
       await reviewRepository.set(database, { ...progress, hasAsked: true });
       // A failed prompt must not make the save look failed.
-      await Promise.allSettled([reviewPrompt.requestReview()]);
+      await ignoreRejection(reviewPrompt.requestReview());
     }
   });
 }

@@ -1,7 +1,7 @@
 import { ruleRepository } from '@/database/ruleRepository';
 import { removeRule, upsertRule } from '@/domain/rules/ruleList';
 import { MAX_RULE_COUNT, validateRule } from '@/domain/rules/validateRule';
-import { replan } from '@/operations/automation/replan';
+import { startReplan } from '@/operations/automation/replan';
 import { requirePro } from '@/operations/pro/requirePro';
 import type { Rule } from '@/types/rule';
 import type { Services } from '@/types/services';
@@ -17,7 +17,7 @@ async function updateRules(
   await ruleRepository.update(services.database, plantId, (rules = []) =>
     transform(rules),
   );
-  void replan(services, plantId, 'rulesChanged');
+  startReplan(services, plantId, 'rulesChanged');
 }
 
 /** Adds or replaces `rule` at the index `rule.order`, which also undoes a deletion. */

@@ -1,6 +1,6 @@
 import { dispatchSlotRepository } from '@/database/dispatchSlotRepository';
 import { tariffRepository } from '@/database/tariffRepository';
-import { replan } from '@/operations/automation/replan';
+import { startReplan } from '@/operations/automation/replan';
 import { requirePro } from '@/operations/pro/requirePro';
 import { deleteSecret, getSupplierKeyName } from '@/operations/session/secrets';
 import type { Services } from '@/types/services';
@@ -17,5 +17,5 @@ export async function removeTariff(
   await deleteSecret(services, getSupplierKeyName(plantId));
   await tariffRepository.remove(services.database, plantId);
   await dispatchSlotRepository.remove(services.database, plantId);
-  void replan(services, plantId, 'ratesChanged');
+  startReplan(services, plantId, 'ratesChanged');
 }

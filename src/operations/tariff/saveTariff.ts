@@ -3,7 +3,7 @@ import { mergeSupplierRates } from '@/domain/automation/mergeSupplierRates';
 import type { SupplierLogin } from '@/domain/tariff/supplierLogin';
 import type { TariffInput } from '@/domain/tariff/tariffDraft';
 import { validateBands } from '@/domain/tariff/validateBands';
-import { replan } from '@/operations/automation/replan';
+import { startReplan } from '@/operations/automation/replan';
 import { requirePro } from '@/operations/pro/requirePro';
 import { runCloudRequest } from '@/operations/session/runCloudRequest';
 import {
@@ -92,5 +92,5 @@ export async function saveTariff(
     id: createId(),
     kind: supplierCode ? 'supplier' : 'custom',
   });
-  void replan(services, plantId, 'ratesChanged');
+  startReplan(services, plantId, 'ratesChanged');
 }

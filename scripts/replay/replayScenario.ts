@@ -1,3 +1,4 @@
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 
 import { createCautiousForecast } from '@/domain/forecast/createForecast';
@@ -9,7 +10,6 @@ import {
   simulateBattery,
 } from '@/domain/planner/simulateBattery';
 import { findActiveSlot } from '@/domain/schedule/slots';
-import { HALF_HOURS_PER_DAY } from '@/domain/tariff/halfHours';
 import type { PlanInput } from '@/types/plan';
 import type { ScheduleSlot } from '@/types/schedule';
 import type { Timestamp } from '@/types/time';

@@ -1,6 +1,5 @@
-import type { BandTimes } from '@/domain/tariff/bandDraft';
 import { toPlantClock } from '@/domain/tariff/rates';
-import type { TimeBasis } from '@/types/tariff';
+import type { TimeBasis, BandTimes } from '@/types/tariff';
 import { getUtcOffsetMinutes } from '@/utils/plantTime';
 
 import { useNow } from './useNow';

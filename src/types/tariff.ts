@@ -12,6 +12,8 @@ export interface Band {
   timeBasis: TimeBasis;
 }
 
+export type BandTimes = Pick<Band, 'start' | 'end'>;
+
 /** A supplier's API key is in secure storage, not in this record. */
 export interface Tariff {
   id: string;

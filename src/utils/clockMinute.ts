@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from './clockTime';
 import moment from 'moment';
 
 import type { Timestamp } from '@/types/time';
@@ -33,6 +34,11 @@ export function toTimestamp(
       at => at > after && toClockMinute(at, timeZone) === minute,
     ) ?? withEarlierOffset
   );
+}
+
+/** Returns the number of days since 1970-01-01 on the plant's clock. */
+export function toDayIndex(minute: ClockMinute): number {
+  return Math.floor(minute / MINUTES_PER_DAY);
 }
 
 export function findNextClockChange(

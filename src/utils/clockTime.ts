@@ -14,6 +14,11 @@ export function wrapMinuteOfDay(minuteCount: number): number {
   return ((minuteCount % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
+/** May cross midnight. Equal minutes give the whole day. */
+export function getSpanMinutes(startMinute: number, endMinute: number): number {
+  return wrapMinuteOfDay(endMinute - startMinute) || MINUTES_PER_DAY;
+}
+
 export function toClockTime(minuteCount: number): ClockTime {
   'worklet';
   const minuteOfDay = wrapMinuteOfDay(minuteCount);

@@ -63,6 +63,11 @@ export function formatTime(at: Timestamp, timeZone: string): string {
   return toPlantMoment(at, timeZone).format('HH:mm');
 }
 
+/** Gives `9 Jan, 13:40`. */
+export function formatDateTime(at: Timestamp, timeZone: string): string {
+  return toPlantMoment(at, timeZone).format('D MMM, HH:mm');
+}
+
 /** Gives `13:40` for today, and `9 Jan, 13:40` for another day. */
 export function formatRecentTime(
   at: Timestamp,
@@ -71,5 +76,5 @@ export function formatRecentTime(
 ): string {
   return getCalendarDate(at, timeZone) === getCalendarDate(now, timeZone)
     ? formatTime(at, timeZone)
-    : toPlantMoment(at, timeZone).format('D MMM, HH:mm');
+    : formatDateTime(at, timeZone);
 }

@@ -1,14 +1,10 @@
+import { getMonthSpan, listDates } from '@/domain/statistics/calendar';
 import type { DailyStat, EnergyInterval, EnergyTotals } from '@/types/energy';
 import type { PowerFlow } from '@/types/reading';
 import type { CalendarDate, CalendarMonth, Timestamp } from '@/types/time';
 import { HALF_HOUR_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
-import {
-  addDays,
-  getCalendarDate,
-  getDayRange,
-  toPlantMoment,
-} from '@/utils/plantTime';
+import { getCalendarDate, getDayRange, toPlantMoment } from '@/utils/plantTime';
 
 import { advanceLevel, createWarmUpLevel, simulateFlow } from './battery';
 import type { FakeCloudState } from './cloudState';
@@ -122,11 +118,7 @@ export function createDailyStats(
   now: Timestamp,
 ): DailyStat[] {
   const stats = [];
-  for (
-    let date = `${month}-01`;
-    date.startsWith(month);
-    date = addDays(date, 1)
-  ) {
+  for (const date of listDates(getMonthSpan(month))) {
     const intervals = createEnergyIntervals(state, plant, date, now);
     if (intervals.length > 0) {
       const totals = createTotals(key =>

@@ -4,7 +4,7 @@ import {
 } from '@/domain/forecast/clearSky';
 import type { Timestamp } from '@/types/time';
 import { MINUTES_PER_HOUR } from '@/utils/clockTime';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/duration';
+import { DAY_MS, MINUTE_MS, HALF_HOUR_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
 import { getMinuteOfDay } from '@/utils/plantTime';
 
@@ -62,7 +62,7 @@ export function getLoadW(plant: FakePlant, at: Timestamp): number {
     hourShare *
     seasonFactor *
     toFactor(getNoise(SEEDS.dailyLoad, at, DAY_MS), 0.25) *
-    toFactor(getNoise(SEEDS.appliance, at, HOUR_MS / 2), 0.45) *
+    toFactor(getNoise(SEEDS.appliance, at, HALF_HOUR_MS), 0.45) *
     toFactor(getNoise(SEEDS.flicker, at, MINUTE_MS / 2), 0.1)
   );
 }

@@ -1,3 +1,4 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { isOverrideOn } from '@/domain/control/overrides';
 import type {
   OverrideChange,
@@ -44,7 +45,10 @@ function applyWriteFault(
   if (fault === 'differs') {
     return { ...slot, gridCharge: false };
   }
-  if (fault === 'halfHoursOnly' && toMinuteOfDay(slot.start) % 30 !== 0) {
+  if (
+    fault === 'halfHoursOnly' &&
+    toMinuteOfDay(slot.start) % MINUTES_PER_HALF_HOUR !== 0
+  ) {
     return { ...slot, start: storedSlot?.start ?? slot.start };
   }
   return slot;

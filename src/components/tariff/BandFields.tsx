@@ -1,3 +1,4 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import type { BandDraft, BandField } from '@/domain/tariff/bandDraft';
-import { MINUTES_PER_HALF_HOUR } from '@/domain/tariff/halfHours';
 import type { BandIssue } from '@/types/tariff';
 
 import { PRICE_FIELDS } from './chartLayout';

@@ -1,3 +1,4 @@
+import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,10 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Metric } from '@/components/ui/Metric';
 import { Text } from '@/components/ui/Text';
-import {
-  MINUTES_PER_HALF_HOUR,
-  toHalfHourIndex,
-} from '@/domain/tariff/halfHours';
 import { hasUtcBands, listDayPrices } from '@/domain/tariff/prices';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';

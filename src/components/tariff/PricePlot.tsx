@@ -1,3 +1,4 @@
+import { HALF_HOURS_PER_DAY, MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,6 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { DayAxis } from '@/components/DayAxis';
 import { Text } from '@/components/ui/Text';
-import {
-  HALF_HOURS_PER_DAY,
-  MINUTES_PER_HALF_HOUR,
-} from '@/domain/tariff/halfHours';
 import { useAppTheme } from '@/theme/themes';
 import type { BandCoverageIssue, HalfHourPrice } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';

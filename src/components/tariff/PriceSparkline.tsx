@@ -1,8 +1,8 @@
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { HALF_HOURS_PER_DAY } from '@/domain/tariff/halfHours';
 import { listDayPrices } from '@/domain/tariff/prices';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';

@@ -1,4 +1,4 @@
-import { toHalfHourIndex } from '@/domain/tariff/halfHours';
+import { toHalfHourIndex } from '@/utils/halfHours';
 import type { HalfHourPrice } from '@/types/tariff';
 import { toMinuteOfDay } from '@/utils/clockTime';
 

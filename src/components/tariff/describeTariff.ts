@@ -1,17 +1,14 @@
 import i18next from 'i18next';
 import moment from 'moment';
 
-import type {
-  BandDraft,
-  BandField,
-  BandTimes,
-} from '@/domain/tariff/bandDraft';
+import type { BandDraft, BandField } from '@/domain/tariff/bandDraft';
 import { parseBandField } from '@/domain/tariff/bandDraft';
 import { MAX_PRICE_P, MIN_PRICE_P } from '@/domain/tariff/validateBands';
 import type {
   BandCoverageIssue,
   BandIssue,
   SupplierTariff,
+  BandTimes,
 } from '@/types/tariff';
 import { formatPrice } from '@/utils/format';
 

@@ -1,8 +1,7 @@
+import { listBandHalfHours } from '@/domain/tariff/listBandHalfHours';
 import isEqual from 'fast-deep-equal';
 
 import type { Band } from '@/types/tariff';
-
-import { listBandHalfHours } from '../tariff/halfHours';
 
 function listExportPrices(bands: Band[]): number[] {
   return bands.map(band => band.exportP);

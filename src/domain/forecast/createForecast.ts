@@ -2,7 +2,7 @@ import type { ForecastRequest } from '@/types/adapters';
 import type { SolarForecast } from '@/types/energy';
 import type { PlantLocation } from '@/types/plant';
 import type { TimeRange } from '@/types/time';
-import { HOUR_MS } from '@/utils/duration';
+import { HOUR_MS, HALF_HOUR_MS } from '@/utils/duration';
 
 import { getClearSkyRadiation, getPredictedKwh } from './clearSky';
 import { getClearSkyIndex } from './getClearSkyIndex';
@@ -20,7 +20,7 @@ export function createForecast(
   const firstHour = Math.floor(range.start / HOUR_MS) * HOUR_MS;
   for (let hour = firstHour; hour < range.end; hour += HOUR_MS) {
     const radiationWm2 =
-      clearSkyIndex * getClearSkyRadiation(hour + HOUR_MS / 2, location);
+      clearSkyIndex * getClearSkyRadiation(hour + HALF_HOUR_MS, location);
     const predictedKwh = getPredictedKwh(radiationWm2, location.arrayKwp);
     forecast.push({ hour, radiationWm2, predictedKwh });
   }

@@ -1,9 +1,9 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { PlanInput, PlanReason } from '@/types/plan';
 import { toClockMinute } from '@/utils/clockMinute';
 import { MINUTE_MS } from '@/utils/duration';
 
 import { SLOT_STEP_MINUTES } from '../schedule/slots';
-import { MINUTES_PER_HALF_HOUR } from '../tariff/halfHours';
 import { createDirective } from './directives';
 import type { BumpWindow, ClockRange, Directive } from './types';
 

@@ -1,9 +1,9 @@
+import { toHalfHourIndex } from '@/utils/halfHours';
 import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
 import { sum } from '@/utils/math';
 
 import { MAX_SOC } from '../schedule/slots';
-import { toHalfHourIndex } from '../tariff/halfHours';
 import type { PeriodFactory } from './createPeriodFactory';
 import { createSettingLookup, simulateRepeatedDay } from './dailyCost';
 import { getEndMinute, getNextOccurrence } from './dailyRange';

@@ -1,9 +1,9 @@
+import { toHalfHourIndex } from '@/utils/halfHours';
 import type { PlanInput } from '@/types/plan';
 import type { TimeRange, Timestamp } from '@/types/time';
 import { DAY_MS, HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
 import { getMinuteOfDay } from '@/utils/plantTime';
 
-import { toHalfHourIndex } from '../tariff/halfHours';
 import { createBandLookup } from '../tariff/prices';
 import type { Period } from './types';
 

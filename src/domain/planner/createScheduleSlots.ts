@@ -1,9 +1,9 @@
+import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 import type { PlanInput } from '@/types/plan';
 import type { ScheduleSlot } from '@/types/schedule';
 import { MINUTES_PER_DAY, toClockTime } from '@/utils/clockTime';
 
 import { SLOT_COUNT } from '../schedule/slots';
-import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '../tariff/halfHours';
 import { isSameSetting } from './directives';
 import { getTableDirective, listBoundaries } from './layers';
 import type { Layers, SlotSetting } from './types';

@@ -1,8 +1,8 @@
+import { HALF_HOURS_PER_DAY, wrapHalfHour } from '@/utils/halfHours';
 import { sum } from '@/utils/math';
 
 import { SLOT_COUNT } from '../schedule/slots';
-import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
-import { getEndMinute, listHalfHours, wrapHalfHour } from './dailyRange';
+import { getEndMinute, listHalfHours } from './dailyRange';
 import { getStoredValueP, simulateBattery } from './simulateBattery';
 import type { DailyWindow, Period, SlotSetting } from './types';
 import type { TypicalDay } from './typicalDay';

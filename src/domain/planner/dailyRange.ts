@@ -1,11 +1,11 @@
-import type { ClockMinute } from '@/utils/clockMinute';
-import { MINUTES_PER_DAY, wrapMinuteOfDay } from '@/utils/clockTime';
-
 import {
   HALF_HOURS_PER_DAY,
   MINUTES_PER_HALF_HOUR,
   toHalfHourIndex,
-} from '../tariff/halfHours';
+} from '@/utils/halfHours';
+import type { ClockMinute } from '@/utils/clockMinute';
+import { wrapMinuteOfDay, getSpanMinutes } from '@/utils/clockTime';
+
 import type { ClockRange, DailyRange } from './types';
 
 export function containsMinute(range: DailyRange, minute: number): boolean {
@@ -23,8 +23,7 @@ export function createDailyRange(
 ): DailyRange {
   return {
     startMinute: wrapMinuteOfDay(startMinute),
-    durationMinutes:
-      wrapMinuteOfDay(endMinute - startMinute) || MINUTES_PER_DAY,
+    durationMinutes: getSpanMinutes(startMinute, endMinute),
   };
 }
 
@@ -33,12 +32,8 @@ export function getNextOccurrence(
   range: DailyRange,
   now: ClockMinute,
 ): ClockRange {
-  const end = now + createDailyRange(now, getEndMinute(range)).durationMinutes;
+  const end = now + getSpanMinutes(now, getEndMinute(range));
   return { start: end - range.durationMinutes, end };
-}
-
-export function wrapHalfHour(index: number): number {
-  return toHalfHourIndex(wrapMinuteOfDay(index * MINUTES_PER_HALF_HOUR));
 }
 
 /** `lastIndex` is inclusive. Either index may lie outside 0 to 47. */

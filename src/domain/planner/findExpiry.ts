@@ -5,6 +5,7 @@ import {
   findNextClockChange,
   toClockMinute,
   toTimestamp,
+  toDayIndex,
 } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY, wrapMinuteOfDay } from '@/utils/clockTime';
 
@@ -38,11 +39,12 @@ export function isSolarExportBlocked(
 
 /** Returns each boundary of the coming week and of the days around bump slots. */
 function listFutureBoundaries(layers: Layers, now: ClockMinute): ClockMinute[] {
-  const toDay = (minute: ClockMinute): number =>
-    Math.floor(minute / MINUTES_PER_DAY);
   const days = new Set([
-    ...[0, ...ALL_DAYS].map(dayCount => toDay(now) + dayCount),
-    ...layers.bumps.flatMap(({ start, end }) => [toDay(start), toDay(end)]),
+    ...[0, ...ALL_DAYS].map(dayCount => toDayIndex(now) + dayCount),
+    ...layers.bumps.flatMap(({ start, end }) => [
+      toDayIndex(start),
+      toDayIndex(end),
+    ]),
   ]);
   const boundaries = listBoundaries(layers);
   return [...days]

@@ -1,9 +1,10 @@
+import { listBandHalfHours } from '@/domain/tariff/listBandHalfHours';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { PlannerSettings } from '@/types/plan';
 import type { ScheduleLimits } from '@/types/schedule';
 import type { Band } from '@/types/tariff';
 
 import { MAX_SOC } from '../schedule/slots';
-import { HALF_HOURS_PER_DAY, listBandHalfHours } from '../tariff/halfHours';
 
 const MIDDAY_HALF_HOUR = HALF_HOURS_PER_DAY / 2;
 

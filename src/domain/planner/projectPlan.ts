@@ -1,3 +1,4 @@
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { Overrides } from '@/types/control';
 import type {
   PlanAction,
@@ -10,7 +11,6 @@ import { toClockMinute } from '@/utils/clockMinute';
 import { DAY_MS, HALF_HOUR_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
 
-import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
 import type { PeriodFactory } from './createPeriodFactory';
 import { createSelfUseDirective } from './directives';
 import { getDatedDirective, listBoundaries, listBumpsAt } from './layers';

@@ -1,10 +1,10 @@
+import { HALF_HOURS_PER_DAY, toHalfHourIndex } from '@/utils/halfHours';
 import type { EnergyInterval } from '@/types/energy';
 import type { PlanInput } from '@/types/plan';
-import { toClockMinute } from '@/utils/clockMinute';
+import { toClockMinute, toDayIndex } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
 
 import { HISTORY_DAY_COUNT } from '../forecast/getClearSkyIndex';
-import { HALF_HOURS_PER_DAY, toHalfHourIndex } from '../tariff/halfHours';
 
 /** By half hour of the plant's clock. A gap is `undefined`. */
 export type MeasuredDay = (EnergyInterval | undefined)[];
@@ -27,13 +27,13 @@ export function listRecentDays({
   now,
   timeZone,
 }: Pick<PlanInput, 'history' | 'now' | 'timeZone'>): MeasuredDay[] {
-  const today = Math.floor(toClockMinute(now, timeZone) / MINUTES_PER_DAY);
+  const today = toDayIndex(toClockMinute(now, timeZone));
   const days = Array.from({ length: HISTORY_DAY_COUNT }, (): MeasuredDay =>
     Array(HALF_HOURS_PER_DAY).fill(undefined),
   );
   for (const interval of history) {
     const minute = toClockMinute(interval.start, timeZone);
-    const day = days[today - 1 - Math.floor(minute / MINUTES_PER_DAY)];
+    const day = days[today - 1 - toDayIndex(minute)];
     if (day) {
       day[toHalfHourIndex(minute % MINUTES_PER_DAY)] = interval;
     }

@@ -1,7 +1,7 @@
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
 
 import { MAX_SOC } from '../schedule/slots';
-import { HALF_HOURS_PER_DAY } from '../tariff/halfHours';
 import {
   canFitWindows,
   getDailyCostP,

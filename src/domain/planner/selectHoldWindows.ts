@@ -1,5 +1,5 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { MAX_SOC } from '../schedule/slots';
-import { MINUTES_PER_HALF_HOUR } from '../tariff/halfHours';
 import { canFitWindows, selectCheapestWindows } from './dailyCost';
 import { createHalfHourRange, listHalfHours } from './dailyRange';
 import { createDirective } from './directives';

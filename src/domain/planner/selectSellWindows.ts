@@ -1,11 +1,7 @@
+import { wrapHalfHour } from '@/utils/halfHours';
 import { MAX_SOC } from '../schedule/slots';
 import { canFitWindows, selectCheapestWindows } from './dailyCost';
-import {
-  createHalfHourRange,
-  getEndMinute,
-  listHalfHours,
-  wrapHalfHour,
-} from './dailyRange';
+import { createHalfHourRange, getEndMinute, listHalfHours } from './dailyRange';
 import { createDirective, roundUpSoc, SELL_RESERVE_SOC } from './directives';
 import { getNeededSoc } from './getNeededSoc';
 import { getDeliveredCostP } from './simulateBattery';

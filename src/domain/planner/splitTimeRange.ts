@@ -1,8 +1,7 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { TimeRange } from '@/types/time';
 import { MINUTE_MS } from '@/utils/duration';
 import { getMinuteOfDay } from '@/utils/plantTime';
-
-import { MINUTES_PER_HALF_HOUR } from '../tariff/halfHours';
 
 /** Splits at every half hour of the plant's clock, and at `minutesOfDay`. */
 export function splitTimeRange(

@@ -1,8 +1,7 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ControlState } from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { toMinuteOfDay } from '@/utils/clockTime';
-
-const HALF_HOUR_MINUTES = 30;
 
 export type ScheduleWarning =
   | 'sellingFirst'
@@ -37,6 +36,6 @@ export function findIgnoredStart(
   return writtenSlots.find(
     ({ start }, position) =>
       start !== storedSlots[position]?.start &&
-      toMinuteOfDay(start) % HALF_HOUR_MINUTES !== 0,
+      toMinuteOfDay(start) % MINUTES_PER_HALF_HOUR !== 0,
   );
 }

@@ -1,5 +1,6 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ScheduleLimits, ScheduleSlot } from '@/types/schedule';
-import { toClockTime, toMinuteOfDay, wrapMinuteOfDay } from '@/utils/clockTime';
+import { toClockTime, toMinuteOfDay, getSpanMinutes } from '@/utils/clockTime';
 import { clamp } from '@/utils/math';
 
 import {
@@ -11,8 +12,6 @@ import {
 } from './slots';
 import { getMinTargetSoc, validateSchedule } from './validateSchedule';
 
-const SPLIT_STEP_MINUTES = 30;
-
 function sortSchedule(slots: ScheduleSlot[]): ScheduleSlot[] {
   return orderByStart(slots).map((slot, position) => ({
     ...slot,
@@ -23,7 +22,7 @@ function sortSchedule(slots: ScheduleSlot[]): ScheduleSlot[] {
 /** A table's only slot lasts the whole day. */
 function getDurationMinutes(slots: ScheduleSlot[], slot: ScheduleSlot): number {
   const endMinute = toMinuteOfDay(getSlotEnd(slots, slot));
-  return wrapMinuteOfDay(endMinute - toMinuteOfDay(slot.start) - 1) + 1;
+  return getSpanMinutes(toMinuteOfDay(slot.start), endMinute);
 }
 
 function splitLongestSlot(slots: ScheduleSlot[]): ScheduleSlot[] {
@@ -36,7 +35,7 @@ function splitLongestSlot(slots: ScheduleSlot[]): ScheduleSlot[] {
     toMinuteOfDay(longestSlot.start) +
     getDurationMinutes(slots, longestSlot) / 2;
   const start = toClockTime(
-    Math.round(middleMinute / SPLIT_STEP_MINUTES) * SPLIT_STEP_MINUTES,
+    Math.round(middleMinute / MINUTES_PER_HALF_HOUR) * MINUTES_PER_HALF_HOUR,
   );
   return [...slots, { ...longestSlot, start }];
 }

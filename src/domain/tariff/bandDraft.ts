@@ -1,14 +1,10 @@
-import type { Band, TimeBasis } from '@/types/tariff';
+import { listBandHalfHours } from './listBandHalfHours';
+import { MINUTES_PER_HALF_HOUR, wrapHalfHour } from '@/utils/halfHours';
+import type { Band, TimeBasis, BandTimes } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 import { createId } from '@/utils/createId';
 import type { ParsedInput } from '@/utils/parseInput';
 import { parseClockTime, parsePrice } from '@/utils/parseInput';
-
-import {
-  HALF_HOURS_PER_DAY,
-  listBandHalfHours,
-  MINUTES_PER_HALF_HOUR,
-} from './halfHours';
 
 export type BandField = 'start' | 'end' | 'importP' | 'exportP';
 
@@ -16,8 +12,6 @@ export type BandField = 'start' | 'end' | 'importP' | 'exportP';
 export interface BandDraft extends Record<BandField, string> {
   id: string;
 }
-
-export type BandTimes = Pick<Band, 'start' | 'end'>;
 
 export function toBandDraft({ start, end, importP, exportP }: Band): BandDraft {
   return {
@@ -72,8 +66,7 @@ function subtractTimes(times: BandTimes, removedTimes: BandTimes): BandTimes[] {
   const kept = listBandHalfHours(times).filter(
     index => !removed.includes(index),
   );
-  const isKept = (index: number): boolean =>
-    kept.includes((index + HALF_HOURS_PER_DAY) % HALF_HOURS_PER_DAY);
+  const isKept = (index: number): boolean => kept.includes(wrapHalfHour(index));
   return kept
     .filter(index => !isKept(index - 1))
     .map(startIndex => {

@@ -1,7 +1,5 @@
-import type { Band, TimeBasis } from '@/types/tariff';
+import type { Band, TimeBasis, BandTimes } from '@/types/tariff';
 import { toClockTime, toMinuteOfDay } from '@/utils/clockTime';
-
-import type { BandTimes } from './bandDraft';
 
 export type RateName = 'cheap' | 'standard' | 'peak';
 

@@ -1,15 +1,20 @@
+import { listBandHalfHours } from './listBandHalfHours';
+import {
+  HALF_HOURS_PER_DAY,
+  MINUTES_PER_HALF_HOUR,
+  wrapHalfHour,
+} from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 import { number, object, string } from 'yup';
 
-import type { Band, BandFieldIssue, BandIssue } from '@/types/tariff';
+import type {
+  Band,
+  BandFieldIssue,
+  BandIssue,
+  BandTimes,
+} from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 import { listFieldIssues } from '@/utils/listFieldIssues';
-
-import {
-  HALF_HOURS_PER_DAY,
-  listBandHalfHours,
-  MINUTES_PER_HALF_HOUR,
-} from './halfHours';
 
 export const MAX_BAND_COUNT = HALF_HOURS_PER_DAY;
 export const MIN_PRICE_P = -100;
@@ -32,8 +37,6 @@ const bandSchema = object({
   exportP: priceSchema,
 });
 
-type BandTimes = Pick<Band, 'start' | 'end'>;
-
 function hasValidTimes(band: Partial<Band>): band is BandTimes {
   return timeSchema.isValidSync(band.start) && timeSchema.isValidSync(band.end);
 }
@@ -45,7 +48,7 @@ function listCoverageIssues(bands: BandTimes[]): BandIssue[] {
     halfHourSets.flatMap((set, index) => (set.has(halfHour) ? [index] : [])),
   );
   const getCoveringIndices = (halfHour: number): number[] =>
-    coverage[(halfHour + HALF_HOURS_PER_DAY) % HALF_HOURS_PER_DAY] ?? [];
+    coverage[wrapHalfHour(halfHour)] ?? [];
   const changes = [...coverage.keys()].filter(
     halfHour => !isEqual(coverage[halfHour], getCoveringIndices(halfHour - 1)),
   );

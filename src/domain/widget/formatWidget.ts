@@ -15,8 +15,7 @@ import type {
   WidgetReading,
 } from '@/types/widget';
 import { MINUTE_MS } from '@/utils/duration';
-import { formatPower, formatTime } from '@/utils/format';
-import { toPlantMoment } from '@/utils/plantTime';
+import { formatPower, formatTime, formatDateTime } from '@/utils/format';
 
 import { createWidgetUrl } from './widgetUrl';
 
@@ -59,7 +58,7 @@ function describeUpdateTime(
 ): string {
   if (isStale) {
     // Always dated: the text may stay on screen for days with no redraw.
-    const time = toPlantMoment(at, timeZone).format('D MMM, HH:mm');
+    const time = formatDateTime(at, timeZone);
     return i18next.t('widget.staleSince', { time });
   }
   const time = formatTime(at, timeZone);

@@ -1,8 +1,9 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { EnergyInterval, EnergyTotals } from '@/types/energy';
 import type { Plant } from '@/types/plant';
 import type { CalendarDate, Timestamp } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
-import { HALF_HOUR_MS, HOUR_MS, MINUTE_MS } from '@/utils/duration';
+import { HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
 import { getDayRange, getMinuteOfDay } from '@/utils/plantTime';
 
@@ -31,7 +32,6 @@ const TOTAL_SOURCES: [keyof EnergyTotals, SeriesName, 1 | -1][] = [
 
 /** A half hour with fewer samples is a gap. A 15-minute logger gives two. */
 const MIN_SAMPLE_COUNT = 2;
-const INTERVAL_MINUTES = HALF_HOUR_MS / MINUTE_MS;
 
 interface HalfHour {
   start: Timestamp;
@@ -62,7 +62,8 @@ function groupSamples(
     const occurrenceIndex = occurrenceCounts.get(minute) ?? 0;
     occurrenceCounts.set(minute, occurrenceIndex + 1);
     const halfHour = halfHours.filter(
-      ({ minuteOfDay }) => minuteOfDay === minute - (minute % INTERVAL_MINUTES),
+      ({ minuteOfDay }) =>
+        minuteOfDay === minute - (minute % MINUTES_PER_HALF_HOUR),
     )[occurrenceIndex];
     if (halfHour) {
       const { start } = halfHour;

@@ -1,3 +1,4 @@
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { TimeField } from '@/components/ui/TimeField';
 import type { ExtraSlotEntry } from '@/domain/automation/extraSlots';
-import { MINUTES_PER_HALF_HOUR } from '@/domain/tariff/halfHours';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';
 import { SPACING } from '@/theme/metrics';

@@ -1,3 +1,4 @@
+import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 
@@ -72,7 +73,7 @@ function createPlanInput(
     },
     limits,
     settings: getDefaultPlannerSettings(bands, limits),
-    overrides: { chargeOn: true, dischargeOn: true, exportOn: true },
+    overrides: ALL_OVERRIDES_ON,
     bands,
     ownerSlots: [],
     dispatchSlots: [],

@@ -1,3 +1,4 @@
+import { hasInverters } from '@/domain/plant/hasInverters';
 import type { Plant } from '@/types/plant';
 
 import { usePlants } from './usePlants';
@@ -7,6 +8,6 @@ import { usePreference } from './usePreference';
 export function useActivePlant(): Plant | undefined {
   const activePlantId = usePreference('activePlantId');
   return usePlants()?.find(
-    plant => plant.id === activePlantId && plant.inverterSerials.length > 0,
+    plant => plant.id === activePlantId && hasInverters(plant),
   );
 }

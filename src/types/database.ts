@@ -1,3 +1,5 @@
+import type { RunExclusive } from './runExclusive';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's connection that the app uses. */
@@ -14,9 +16,5 @@ export interface Database {
   notifyChange(recordType?: string): void;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (recordType?: string) => void): () => void;
-  /** Runs the tasks of one `key` one at a time, in order. */
-  runExclusive<Result>(
-    key: string,
-    task: () => Promise<Result>,
-  ): Promise<Result>;
+  runExclusive: RunExclusive;
 }

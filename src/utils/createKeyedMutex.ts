@@ -1,11 +1,6 @@
+import type { RunExclusive } from '@/types/runExclusive';
 import { Mutex } from 'async-mutex';
 
-export type RunExclusive = <Result>(
-  key: string,
-  task: () => Promise<Result>,
-) => Promise<Result>;
-
-/** Returns a function that runs the tasks of one key one at a time, in order. */
 export function createKeyedMutex(): RunExclusive {
   const mutexes = new Map<string, Mutex>();
   return (key, task) => {

@@ -10,6 +10,9 @@ export type ParsedInput<Value> =
   | { value: Value; fault?: undefined }
   | { value?: undefined; fault: InputFault };
 
+export type RangeCheckedInput =
+  ParsedInput<number> | { value?: undefined; fault: 'outOfRange' };
+
 const MAX_INPUT_LENGTH = 32;
 const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_PATTERN = /^[-+]?[1-9]\d{0,2}([, ]\d{3})+$/;

@@ -1,3 +1,4 @@
+import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import type { ControlState } from '@/types/control';
 import type {
   PlantDetails,
@@ -103,7 +104,7 @@ export function createFakePlant(overrides: Partial<FakePlant> = {}): FakePlant {
     extraLoadW: 0,
     limits,
     slots: createUsualSlots(limits.ratedPowerW, limits.supportsSell),
-    overrides: { chargeOn: true, dischargeOn: true, exportOn: true },
+    overrides: ALL_OVERRIDES_ON,
     missingBaselines: [],
     mode: {
       workMode: 'limitedToHome',

@@ -1,7 +1,7 @@
 import { boolean, number, object } from 'yup';
 
 import type { AlertSettings } from '@/types/alert';
-import type { ParsedInput } from '@/utils/parseInput';
+import type { RangeCheckedInput } from '@/utils/parseInput';
 import { parsePercent, parsePower } from '@/utils/parseInput';
 
 export type AlertThreshold = 'lowSoc' | 'highLoadW';
@@ -32,7 +32,7 @@ export const alertSettingsSchema = object({
 export function parseThreshold(
   threshold: AlertThreshold,
   text: string,
-): ParsedInput<number> | { value?: undefined; fault: 'outOfRange' } {
+): RangeCheckedInput {
   const input = threshold === 'lowSoc' ? parsePercent(text) : parsePower(text);
   const settings = { ...DEFAULT_ALERT_SETTINGS, [threshold]: input.value };
   return input.fault || alertSettingsSchema.isValidSync(settings)

@@ -1,8 +1,9 @@
+import { listEffectiveSlots } from '@/domain/schedule/slots';
 import type { PlanAction, PlanInput } from '@/types/plan';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { clamp } from '@/utils/math';
 
-import { findActiveSlot, getSlotAction, getSlotEnd } from '../schedule/slots';
+import { getSlotAction, getSlotEnd } from '../schedule/slots';
 import { createDailyRange } from './dailyRange';
 import { clampTargetSoc, createDirective } from './directives';
 import type { DailyWindow, Layers } from './types';
@@ -25,10 +26,7 @@ export function createOwnerLayers({
   ownerSlots,
   limits,
 }: PlanInput): Pick<Layers, 'base' | 'windows'> {
-  const windows = ownerSlots
-    .filter(
-      slot => findActiveSlot(ownerSlots, toMinuteOfDay(slot.start)) === slot,
-    )
+  const windows = listEffectiveSlots(ownerSlots)
     .map((slot): DailyWindow => {
       const setting = {
         targetSoc: clampTargetSoc(slot.targetSoc, limits),

@@ -1,5 +1,5 @@
 import { HALF_HOURS_PER_DAY, wrapHalfHour } from '@/utils/halfHours';
-import { sum } from '@/utils/math';
+import { getMean } from '@/utils/math';
 
 import { SLOT_COUNT } from '../schedule/slots';
 import { getEndMinute, listHalfHours } from './dailyRange';
@@ -68,7 +68,7 @@ export function getDailyCostP(day: TypicalDay, windows: DailyWindow[]): number {
   const costsP = day.samples.map(
     periods => simulateRepeatedDay(day, periods, getSetting).costP,
   );
-  return sum(costsP) / costsP.length;
+  return getMean(costsP);
 }
 
 /** Returns the cheapest of `candidates` if it saves enough, else `current`. */

@@ -1,3 +1,4 @@
+import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import type { Overrides } from '@/types/control';
 import type { PlanInput } from '@/types/plan';
 
@@ -40,11 +41,7 @@ export function getDeliveredCostP(importP: number): number {
 
 export function createBatteryModel(
   { battery, limits }: PlanInput,
-  { chargeOn, dischargeOn, exportOn }: Overrides = {
-    chargeOn: true,
-    dischargeOn: true,
-    exportOn: true,
-  },
+  { chargeOn, dischargeOn, exportOn }: Overrides = ALL_OVERRIDES_ON,
 ): BatteryModel {
   const inverterKw = battery.dischargePowerW / WATTS_PER_KW;
   const gridChargeKw = battery.chargePowerW / WATTS_PER_KW;

@@ -1,6 +1,6 @@
 import { number } from 'yup';
 
-import type { ParsedInput } from '@/utils/parseInput';
+import type { RangeCheckedInput } from '@/utils/parseInput';
 import { parseInteger } from '@/utils/parseInput';
 
 /** A plausibility limit. The safe current depends on the battery. */
@@ -10,9 +10,7 @@ const currentSchema = number()
   .min(CHARGE_CURRENT_RANGE_A.min)
   .max(CHARGE_CURRENT_RANGE_A.max);
 
-export function parseChargeCurrent(
-  text: string,
-): ParsedInput<number> | { value?: undefined; fault: 'outOfRange' } {
+export function parseChargeCurrent(text: string): RangeCheckedInput {
   const input = parseInteger(text, 'A');
   return currentSchema.isValidSync(input.value)
     ? input

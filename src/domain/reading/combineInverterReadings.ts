@@ -5,13 +5,13 @@ import type {
   LiveReading,
   PowerFlow,
 } from '@/types/reading';
-import { sum } from '@/utils/math';
+import { sum, getMean } from '@/utils/math';
 
 /** With no known capacity, every inverter's SOC has the same weight. */
 function getWeightedSoc(readings: InverterReading[]): number {
   const totalKwh = sum(readings.map(reading => reading.batteryKwh));
   if (totalKwh === 0) {
-    return sum(readings.map(reading => reading.soc)) / readings.length;
+    return getMean(readings.map(reading => reading.soc));
   }
   return (
     sum(readings.map(({ soc, batteryKwh }) => soc * batteryKwh)) / totalKwh

@@ -4,11 +4,11 @@ import { toClockTime, toMinuteOfDay, getSpanMinutes } from '@/utils/clockTime';
 import { clamp } from '@/utils/math';
 
 import {
-  findActiveSlot,
   getSlotEnd,
   MAX_SOC,
   orderByStart,
   SLOT_COUNT,
+  listEffectiveSlots,
 } from './slots';
 import { getMinTargetSoc, validateSchedule } from './validateSchedule';
 
@@ -48,9 +48,7 @@ export function repairSchedule(
   slots: ScheduleSlot[],
   limits: ScheduleLimits,
 ): ScheduleSlot[] {
-  let distinctSlots = slots.filter(
-    slot => findActiveSlot(slots, toMinuteOfDay(slot.start)) === slot,
-  );
+  let distinctSlots = listEffectiveSlots(slots);
   while (distinctSlots.length < SLOT_COUNT) {
     distinctSlots = splitLongestSlot(distinctSlots);
   }

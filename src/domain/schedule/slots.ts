@@ -27,6 +27,13 @@ export function findActiveSlot(
   return findNearestSlot(slots, startMinute => minuteOfDay - startMinute);
 }
 
+/** Omits each slot that shares its start with a later one, and so is never active. */
+export function listEffectiveSlots(slots: ScheduleSlot[]): ScheduleSlot[] {
+  return slots.filter(
+    slot => findActiveSlot(slots, toMinuteOfDay(slot.start)) === slot,
+  );
+}
+
 /** Returns the first slot to start after `minuteOfDay`, possibly tomorrow. */
 export function findNextSlot(
   slots: ScheduleSlot[],

@@ -1,4 +1,5 @@
-import { accountRepository } from '@/database/accountRepository';
+import { hasActiveSession } from '@/operations/session/hasActiveSession';
+import { hasInverters } from '@/domain/plant/hasInverters';
 import { listPlants } from '@/database/plantRepository';
 import type { NotificationTarget } from '@/types/notification';
 import type { Services } from '@/types/services';
@@ -11,14 +12,11 @@ export async function resolveTapTarget(
   services: Services,
   target: NotificationTarget,
 ): Promise<Required<NotificationTarget> | undefined> {
-  const account = await accountRepository.get(services.database);
-  if (!account || account.isSessionExpired) {
+  if (!(await hasActiveSession(services))) {
     return undefined;
   }
   const plantId = target.plantId ?? services.getPreferences().activePlantId;
   const plants = await listPlants(services.database);
-  const plant = plants.find(
-    ({ id, inverterSerials }) => id === plantId && inverterSerials.length > 0,
-  );
+  const plant = plants.filter(hasInverters).find(({ id }) => id === plantId);
   return plant && { plantId: plant.id, screen: target.screen };
 }

@@ -1,3 +1,5 @@
+import { hasActiveSession } from '@/operations/session/hasActiveSession';
+import { hasInverters } from '@/domain/plant/hasInverters';
 import { accountRepository } from '@/database/accountRepository';
 import { lastCheckRepository } from '@/database/lastCheckRepository';
 import { plantRefreshRepository } from '@/database/plantRefreshRepository';
@@ -25,11 +27,6 @@ const PLANT_REFRESH_INTERVAL_MS = DAY_MS;
 /** Never rejects, so that one step's failure skips no other. */
 type RunStep = (step: Promise<unknown>) => Promise<void>;
 
-async function hasActiveSession({ database }: Services): Promise<boolean> {
-  const account = await accountRepository.get(database);
-  return account?.isSessionExpired === false;
-}
-
 function isSecureStorageOpen(services: Services): Promise<boolean> {
   return readSecret(services, 'accessToken').then(
     () => true,
@@ -40,7 +37,7 @@ function isSecureStorageOpen(services: Services): Promise<boolean> {
 /** Returns the plants that have inverters. */
 async function listPlantIds({ database }: Services): Promise<string[]> {
   return (await listPlants(database))
-    .filter(plant => plant.inverterSerials.length > 0)
+    .filter(hasInverters)
     .map(plant => plant.id);
 }
 

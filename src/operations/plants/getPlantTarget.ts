@@ -1,3 +1,4 @@
+import { hasInverters } from '@/domain/plant/hasInverters';
 import { getPlant } from '@/database/plantRepository';
 import { profileRepository } from '@/database/profileRepository';
 import { callCloud } from '@/operations/session/callCloud';
@@ -11,7 +12,7 @@ export async function refreshProfile(
   plantId: string,
 ): Promise<PlantProfile> {
   const plant = await getPlant(services.database, plantId);
-  if (plant.inverterSerials.length === 0) {
+  if (!hasInverters(plant)) {
     throw new AppError('noInverters', `Plant ${plantId} has no inverters`);
   }
   const profile = await callCloud(services, session =>

@@ -1,4 +1,4 @@
-import { accountRepository } from '@/database/accountRepository';
+import { hasActiveSession } from '@/operations/session/hasActiveSession';
 import { listPlants } from '@/database/plantRepository';
 import { snapshotRepository } from '@/database/snapshotRepository';
 import type { Services } from '@/types/services';
@@ -7,8 +7,7 @@ import type { WidgetData } from '@/types/widget';
 /** Uses the widget's plant, or the active plant when that is unset or gone. */
 export async function readWidgetData(services: Services): Promise<WidgetData> {
   const { database } = services;
-  const account = await accountRepository.get(database);
-  if (!account || account.isSessionExpired) {
+  if (!(await hasActiveSession(services))) {
     return { isLinked: false };
   }
 

@@ -1,3 +1,4 @@
+import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import type { ControlState, OverrideKind, WorkMode } from '@/types/control';
 import type { PlantTarget } from '@/types/inverterCloud';
 
@@ -15,7 +16,7 @@ const WORK_MODE_NAMES: Record<number, WorkMode> = {
 const UNSUPPORTED_STATE: ControlState = {
   access: 'unsupported',
   slots: [],
-  overrides: { chargeOn: true, dischargeOn: true, exportOn: true },
+  overrides: ALL_OVERRIDES_ON,
   missingBaselines: [],
   restoreValues: {},
   limits: { minSoc: 0, ratedPowerW: 0, supportsSell: false },

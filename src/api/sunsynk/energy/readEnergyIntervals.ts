@@ -4,7 +4,7 @@ import type { Plant } from '@/types/plant';
 import type { CalendarDate, Timestamp } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
-import { sum } from '@/utils/math';
+import { getMean } from '@/utils/math';
 import { getDayRange, getMinuteOfDay } from '@/utils/plantTime';
 
 import type { SessionContext } from '../context';
@@ -74,8 +74,7 @@ function groupSamples(
 }
 
 function getEnergyKwh(samplesW: number[], sign: 1 | -1): number {
-  const meanW =
-    sum(samplesW.map(powerW => Math.max(0, powerW * sign))) / samplesW.length;
+  const meanW = getMean(samplesW.map(powerW => Math.max(0, powerW * sign)));
   return Math.round((meanW * HALF_HOUR_MS) / HOUR_MS) / 1000;
 }
 

@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
 import { MINUTE_MS, SECOND_MS } from '@/utils/duration';
 
-import { useReplanOnChange } from './useReplanOnChange';
 import { useServices } from './useServices';
 
 const CHECK_INTERVAL_MS = 15 * MINUTE_MS;
@@ -12,12 +11,8 @@ const CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 /** Lets the first screen draw and make its own reads first. */
 const START_DELAY_MS = 3 * SECOND_MS;
 
-/**
- * Checks after launch, on foreground, on reconnect and every 15 minutes, and
- * replans in between when a planner input changes.
- */
+/** Checks after launch, on foreground, on reconnect and every 15 minutes. */
 export function usePeriodicCheck(): void {
-  useReplanOnChange();
   const services = useServices();
   const [hasStarted, setHasStarted] = useState(false);
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useErrorRecording } from '@/hooks/useErrorRecording';
 import { useOverrideReminders } from '@/hooks/useOverrideReminders';
 import { usePeriodicCheck } from '@/hooks/usePeriodicCheck';
+import { useReplanOnChange } from '@/hooks/useReplanOnChange';
 import { useTapNavigation } from '@/hooks/useTapNavigation';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
 
@@ -11,6 +12,7 @@ export function AppEffects(): null {
   useErrorRecording();
   useOverrideReminders();
   usePeriodicCheck();
+  useReplanOnChange();
   useTapNavigation();
   useWidgetSync();
   return null;

@@ -1,3 +1,4 @@
+import { refreshProfile } from '@/operations/plants/refreshProfile';
 import { hasActiveSession } from '@/operations/session/hasActiveSession';
 import { hasInverters } from '@/domain/plant/hasInverters';
 import { accountRepository } from '@/database/accountRepository';
@@ -11,7 +12,6 @@ import { updateOverrideReminders } from '@/operations/alerts/updateOverrideRemin
 import { replan } from '@/operations/automation/replan';
 import { stopAutomation } from '@/operations/automation/stopAutomation';
 import { refreshControls } from '@/operations/control/refreshControls';
-import { refreshProfile } from '@/operations/plants/getPlantTarget';
 import { refreshPlants } from '@/operations/plants/refreshPlants';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
 import { refreshEntitlement } from '@/operations/pro/refreshEntitlement';

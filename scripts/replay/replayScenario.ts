@@ -2,7 +2,7 @@ import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 
-import { createCautiousForecast } from '@/domain/forecast/createForecast';
+import { createConservativeForecast } from '@/domain/forecast/createForecast';
 import { HISTORY_DAY_COUNT } from '@/domain/forecast/getClearSkyIndex';
 import { createPlan } from '@/domain/planner/createPlan';
 import { getDefaultPlannerSettings } from '@/domain/planner/getDefaultPlannerSettings';
@@ -79,7 +79,7 @@ function createPlanInput(
     dispatchSlots: [],
     rules: [],
     history,
-    forecast: createCautiousForecast({ location, range, history }),
+    forecast: createConservativeForecast({ location, range, history }),
   };
 }
 

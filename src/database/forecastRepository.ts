@@ -2,6 +2,6 @@ import type { SolarForecast } from '@/types/energy';
 
 import { createPlantRepository } from './createRepository';
 
-/** The latest forecast, which stands in while the source fails. */
+/** The latest forecast, which is the fallback while the source fails. */
 export const forecastRepository =
   createPlantRepository<SolarForecast[]>('forecast');

@@ -12,7 +12,7 @@ const DROP_TIMEOUT_MS = 400;
 
 /**
  * Returns `ReorderableList` props that call `onMove` once for each drop. The
- * list omits `onReorder` when an item is released exactly on its new position,
+ * list omits `onReorder` when an item is released exactly at its new offset,
  * because no animation runs, so a timeout completes that drop.
  */
 export function useDropHandlers<Item>(

@@ -26,7 +26,7 @@ export function useOverrideChange(): UseMutationResult<
     {
       onSuccess: (_, change) => {
         refresh();
-        // At most one system prompt: a toggle that is off needs its reminder.
+        // Only one system prompt may show. Off asks for the permission that its reminder needs.
         if (change.isOn) {
           void ignoreRejection(recordSuccessfulSave(services));
         } else {

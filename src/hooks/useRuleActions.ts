@@ -24,10 +24,10 @@ export function useRuleActions(storedRules: Rule[]): RuleActions {
   // A dropped card would spring back if the list waited for the database.
   const [movedRule, setMovedRule] = useState<Rule>();
 
-  const switching = useOperation((services, { id, enabled }: Rule) =>
+  const switchMutation = useOperation((services, { id, enabled }: Rule) =>
     changeRule(services, plantId, id, { enabled }),
   );
-  const moving = useOperation(
+  const moveMutation = useOperation(
     (services, { id, order }: Rule) =>
       changeRule(services, plantId, id, { order }),
     {
@@ -37,30 +37,30 @@ export function useRuleActions(storedRules: Rule[]): RuleActions {
         ),
     },
   );
-  const restoring = useOperation((services, rule: Rule) =>
+  const restoreMutation = useOperation((services, rule: Rule) =>
     saveRule(services, plantId, rule),
   );
-  const deleting = useOperation(
+  const deleteMutation = useOperation(
     (services, { id }: Rule) => deleteRule(services, plantId, id),
     {
       onSuccess: (_, rule) =>
         showToast('success', t('rules.list.deleted'), {
           label: t('rules.list.undo'),
-          onPress: () => restoring.mutate(rule),
+          onPress: () => restoreMutation.mutate(rule),
         }),
     },
   );
 
   return {
     rules: movedRule ? upsertRule(storedRules, movedRule) : storedRules,
-    switchRule: (rule, enabled) => switching.mutate({ ...rule, enabled }),
+    switchRule: (rule, enabled) => switchMutation.mutate({ ...rule, enabled }),
     moveRule: (rule, order) => {
       setMovedRule({ ...rule, order });
-      moving.mutate(
+      moveMutation.mutate(
         { ...rule, order },
         { onSettled: () => setMovedRule(undefined) },
       );
     },
-    deleteRuleWithUndo: deleting.mutate,
+    deleteRuleWithUndo: deleteMutation.mutate,
   };
 }

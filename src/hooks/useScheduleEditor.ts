@@ -53,7 +53,7 @@ export function useScheduleEditor(
   // The key finds a save that began before a visit to another plant.
   const mutationKey = ['saveSchedule', plantId];
   const isSaving = useIsMutating({ mutationKey }) > 0;
-  const saving = useOperation(
+  const saveMutation = useOperation(
     (services, change: ScheduleChange) =>
       saveSchedule(services, plantId, change),
     {
@@ -68,10 +68,12 @@ export function useScheduleEditor(
       },
     },
   );
-  const editing = useOperation((services, edit: ScheduleEdit) =>
+  const editMutation = useOperation((services, edit: ScheduleEdit) =>
     editDraft(services, plantId, edit),
   );
-  const discarding = useOperation(services => discardDraft(services, plantId));
+  const discardMutation = useOperation(services =>
+    discardDraft(services, plantId),
+  );
   const { mutate: rebase } = useOperation(services =>
     rebaseDraft(services, plantId),
   );
@@ -86,7 +88,7 @@ export function useScheduleEditor(
 
   const isErrorCurrent =
     (hasEdits || !state.mode.isTimerOn) &&
-    !hasErrorCode(saving.error, 'timerOff');
+    !hasErrorCode(saveMutation.error, 'timerOff');
 
   return {
     slots,
@@ -95,26 +97,26 @@ export function useScheduleEditor(
     isDraftOutdated:
       hasEdits && !isSaving && !isEqual(draft?.baseSlots, state.slots),
     isSaving,
-    saveError: isErrorCurrent ? saving.error : null,
+    saveError: isErrorCurrent ? saveMutation.error : null,
     isAskingAboutTimer,
     edit: edit => {
-      if (saving.isError) {
-        saving.reset();
+      if (saveMutation.isError) {
+        saveMutation.reset();
       }
-      editing.mutate(edit);
+      editMutation.mutate(edit);
     },
     discard: () => {
-      saving.reset();
-      discarding.mutate();
+      saveMutation.reset();
+      discardMutation.mutate();
     },
     save: () =>
       state.mode.isTimerOn
-        ? saving.mutate({ slots })
+        ? saveMutation.mutate({ slots })
         : setIsAskingAboutTimer(true),
     answerTimerQuestion: enableTimer => {
       setIsAskingAboutTimer(false);
       if (enableTimer) {
-        saving.mutate({ slots, enableTimer });
+        saveMutation.mutate({ slots, enableTimer });
       }
     },
   };

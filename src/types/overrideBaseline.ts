@@ -20,7 +20,7 @@ export interface OwnerIntent {
   missingKinds: SystemModeOverride[];
 }
 
-/** Values that the inverter holds or was sent, and what they stand for. */
+/** Values that the inverter holds or was sent, and the intent that they implement. */
 export interface SystemModeState extends OwnerIntent {
   inverterValues: SystemMode;
 }
@@ -34,7 +34,7 @@ export interface SystemModeHistory {
   observed: SystemModeState;
   /** Writes that no read has shown yet, oldest first. */
   pendingWrites: SystemModeWrite[];
-  /** Recent writes that were shown or overtaken, oldest first. */
+  /** Recent writes that were shown or superseded, oldest first. */
   pastWrites: (SystemModeWrite & { wasShown: boolean })[];
 }
 

@@ -22,13 +22,17 @@ it('gives every handle at least 30 pt of its own, however close the starts', () 
     fc.property(
       anyStarts,
       fc.integer({ min: 1, max: 5 }),
-      (minutes, position) => {
+      (minutes, arrayIndex) => {
         const previous = getHandleLayout(
           minutes,
-          position - 1,
+          arrayIndex - 1,
           NARROW_CHART_WIDTH,
         );
-        const current = getHandleLayout(minutes, position, NARROW_CHART_WIDTH);
+        const current = getHandleLayout(
+          minutes,
+          arrayIndex,
+          NARROW_CHART_WIDTH,
+        );
         const ownWidth =
           current.targetLeft +
           current.targetWidth -

@@ -2,12 +2,12 @@ import {
   getExtraSlotRange,
   validateExtraSlot,
 } from '@/domain/automation/extraSlots';
-import { getReminderTime } from '@/domain/automation/planExpiry';
+import { getExpiryReminderTime } from '@/domain/automation/planExpiry';
 
 const TIME_ZONE = 'Europe/London';
 const NOW = Date.parse('2026-06-17T14:00+01:00');
 
-describe('getReminderTime', () => {
+describe('getExpiryReminderTime', () => {
   it.each([
     ['two hours ahead', 'bumpSlot', '18T14:00', '18T12:00'],
     ['the evening before a night expiry', 'bumpSlot', '18T05:30', '17T21:00'],
@@ -22,7 +22,7 @@ describe('getReminderTime', () => {
   ] as const)('reminds %s', (_, cause, expiry, expected) => {
     const at = Date.parse(`2026-06-${expiry}+01:00`);
 
-    expect(getReminderTime({ at, cause }, NOW, TIME_ZONE)).toBe(
+    expect(getExpiryReminderTime({ at, cause }, NOW, TIME_ZONE)).toBe(
       Date.parse(`2026-06-${expected}+01:00`),
     );
   });

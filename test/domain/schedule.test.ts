@@ -59,7 +59,7 @@ const anyStoredTable = fc
     { minLength: 6, maxLength: 6 },
   )
   .map(slots =>
-    slots.map((slot, position) => ({ ...slot, index: position + 1 })),
+    slots.map((slot, arrayIndex) => ({ ...slot, index: arrayIndex + 1 })),
   );
 
 describe('slot lookup', () => {

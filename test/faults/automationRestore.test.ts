@@ -17,7 +17,7 @@ const restore = () =>
 
 const check = () => runWithTimers(runPeriodicCheck(context.services));
 
-/** Lets the queued plan land, and checks that it replaced the owner's table. */
+/** Waits until the queued plan is applied, and checks that it replaced the owner's table. */
 async function waitForLatePlan() {
   context.server.setWriteBehavior();
   await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
@@ -49,7 +49,7 @@ it("keeps the owner's table when a late plan follows a lost restore", async () =
   expect(context.server.getSettings()).toEqual(createSettings());
 });
 
-it("keeps the owner's table when the plan's retry lands after the restore", async () => {
+it("keeps the owner's table when the plan's retry is applied after the restore", async () => {
   await check();
   context.server.setWriteBehavior();
   await restore();

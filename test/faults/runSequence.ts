@@ -166,7 +166,7 @@ async function runStep(run: SequenceRun, step: Step) {
   await recover(run, step.pauseMs);
 }
 
-/** Ends with a healthy cloud, every write landed or lost, and a fresh check. */
+/** Ends with a healthy cloud, every write applied or lost, and a fresh check. */
 export async function runSequence(sequence: Sequence): Promise<SequenceRun> {
   const { settings, hasAutomation } = sequence;
   const context = await createSunsynkContext({

@@ -137,7 +137,7 @@ describe('callCloud', () => {
     expect(countRefreshes()).toBe(1);
   });
 
-  it('keeps a session that was linked while the second 401 was on its way', async () => {
+  it('keeps a session that was linked while the second 401 was in flight', async () => {
     const { services } = context;
     let callCount = 0;
     const rejectCall = async () => {

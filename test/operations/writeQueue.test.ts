@@ -121,7 +121,7 @@ describe('confirmation', () => {
     expect(Date.now() - startedAt).toBeLessThanOrEqual(2 * MINUTE_MS);
   });
 
-  it("recognises a write that lands after 3 minutes and a restart as the app's own", async () => {
+  it("recognises a write that appears after 3 minutes and a restart as the app's own", async () => {
     context.server.setWriteBehavior({ delayMs: 3 * MINUTE_MS });
     await save(EDITED_SLOTS).catch(() => {});
     await context.restart();
@@ -149,7 +149,7 @@ describe('sending', () => {
     expect(await listOutcomes()).toEqual([]);
   });
 
-  it('sends Export on while Export off may still land', async () => {
+  it('sends Export on while Export off may still be applied', async () => {
     context.server.setWriteBehavior({ delayMs: 3 * MINUTE_MS });
     await toggle('export', false).catch(() => {});
 

@@ -20,9 +20,9 @@ export function createSlots(
 }
 
 export function createSlotsStartingAt(starts: string[]): ScheduleSlot[] {
-  return createSlots().map((slot, position) => ({
+  return createSlots().map((slot, arrayIndex) => ({
     ...slot,
-    start: starts[position] ?? slot.start,
+    start: starts[arrayIndex] ?? slot.start,
   }));
 }
 

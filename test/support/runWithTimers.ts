@@ -1,4 +1,4 @@
-/** Under Jest's fake timers, fires each timer in turn until `promise` settles. */
+/** Under Jest's fake timers, fires the timers in order until `promise` settles. */
 export async function runWithTimers<Result>(
   promise: Promise<Result>,
 ): Promise<Result> {

@@ -11,7 +11,7 @@ export type CloudMethod = Exclude<keyof InverterCloud, 'confirmationTimeoutMs'>;
 
 /**
  * An error code is thrown at once; `unreachable` is a captive portal, and
- * `unauthorized` spares the sign-in and the refresh. `hang` answers only when
+ * `unauthorized` exempts the sign-in and the refresh. `hang` answers only when
  * the fault is cleared, so the app's own timeout applies.
  */
 export type ConnectionFault = ErrorCode | 'hang' | 'none';

@@ -6,13 +6,13 @@ export function getRandom(seed: number, index: number): number {
   return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
 }
 
-/** Interpolates `getValue`, which is defined at whole positions. */
+/** Interpolates `getValue`, which is defined at integers. */
 export function interpolate(
-  position: number,
+  x: number,
   getValue: (index: number) => number,
 ): number {
-  const index = Math.floor(position);
-  const weight = position - index;
+  const index = Math.floor(x);
+  const weight = x - index;
   return getValue(index) * (1 - weight) + getValue(index + 1) * weight;
 }
 

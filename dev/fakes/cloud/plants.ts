@@ -73,8 +73,8 @@ export function createUsualSlots(
   powerW: number,
   supportsSell: boolean,
 ): ScheduleSlot[] {
-  return USUAL_TABLE.map(([start, targetSoc, action], position) => ({
-    index: position + 1,
+  return USUAL_TABLE.map(([start, targetSoc, action], arrayIndex) => ({
+    index: arrayIndex + 1,
     start,
     targetSoc,
     powerW,

@@ -18,10 +18,10 @@ const TOKEN_LIFETIME_MS = 7 * DAY_MS;
 function getFault(state: FakeCloudState, method: CloudMethod): ConnectionFault {
   const { connectionFault, faultyMethods } = state;
   const isTokenRequest = method === 'signIn' || method === 'refreshTokens';
-  const isSpared = faultyMethods
+  const isExempt = faultyMethods
     ? !faultyMethods.includes(method)
     : isTokenRequest && connectionFault === 'unauthorized';
-  return isSpared ? 'none' : connectionFault;
+  return isExempt ? 'none' : connectionFault;
 }
 
 /** Counts the call, and applies the latency and the connection fault. */

@@ -61,8 +61,8 @@ export function createSchedulePatch(
 ): PlantPatch {
   return {
     ...createTimerPatch(plant, enableTimer),
-    slots: slots.map((slot, position) =>
-      applyWriteFault(slot, plant.slots[position], fault),
+    slots: slots.map((slot, arrayIndex) =>
+      applyWriteFault(slot, plant.slots[arrayIndex], fault),
     ),
   };
 }

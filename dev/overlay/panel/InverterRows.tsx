@@ -28,9 +28,9 @@ export function InverterRows({
   function storeTable(starts: string[] | undefined): void {
     const slots = createUsualSlots(limits.ratedPowerW, limits.supportsSell);
     onChange({
-      slots: slots.map((slot, position) => ({
+      slots: slots.map((slot, arrayIndex) => ({
         ...slot,
-        start: starts?.[position] ?? slot.start,
+        start: starts?.[arrayIndex] ?? slot.start,
       })),
     });
   }

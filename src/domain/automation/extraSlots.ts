@@ -11,7 +11,7 @@ import { HOUR_MS } from '@/utils/duration';
 import { listFieldIssues } from '@/utils/listFieldIssues';
 import { addDays, toPlantMoment } from '@/utils/plantTime';
 
-import { timeSchema } from '../rules/validateRule';
+import { fiveMinuteTimeSchema } from '../rules/validateRule';
 import { priceSchema } from '../tariff/validateBands';
 
 export const MAX_OWNER_SLOT_COUNT = 10;
@@ -37,8 +37,8 @@ export interface ExtraSlotIssue {
 }
 
 const entrySchema = object({
-  start: timeSchema,
-  end: timeSchema,
+  start: fiveMinuteTimeSchema,
+  end: fiveMinuteTimeSchema,
   importP: priceSchema,
 });
 

@@ -13,7 +13,7 @@ import { createPlan } from '../planner/createPlan';
 const DAILY_PLAN_HOUR = 16;
 
 /** Each attempt may write to the inverter's flash memory, which wears. */
-const MAX_PROMPT_ATTEMPT_COUNT = 3;
+const MAX_IMMEDIATE_ATTEMPT_COUNT = 3;
 const RETRY_BACK_OFF_MS = 6 * HOUR_MS;
 
 /** A source can fail for months, and a summer plan buys too little in winter. */
@@ -28,7 +28,7 @@ const REASONS_BY_FIELD: [keyof PlanBasis, WriteReason][] = [
 ];
 
 /** A plan made from current inputs, which may replace the stored one. */
-export interface Candidate {
+export interface PlanCandidate {
   input: PlanInput;
   basis: PlanBasis;
   proposal: PlanProposal;
@@ -44,7 +44,7 @@ function getLatestDailyPlanTime({ now, timeZone }: PlanInput): Timestamp {
 /** False for slots that change nothing, such as those inside a cheap band. */
 function isChangedByDispatchSlots(
   { dispatchSlots }: PlanBasis,
-  { input, proposal }: Candidate,
+  { input, proposal }: PlanCandidate,
 ): boolean {
   return (
     !isEqual(dispatchSlots, input.dispatchSlots) &&
@@ -58,7 +58,7 @@ function isRetryDue(
 ): boolean {
   return (
     !writeFailure ||
-    writeFailure.count < MAX_PROMPT_ATTEMPT_COUNT ||
+    writeFailure.count < MAX_IMMEDIATE_ATTEMPT_COUNT ||
     now - writeFailure.at >= RETRY_BACK_OFF_MS
   );
 }
@@ -66,7 +66,7 @@ function isRetryDue(
 /** Returns why the stored plan is wrong or is not on the inverter. */
 function findUrgentReason(
   state: AutomationState,
-  candidate: Candidate,
+  candidate: PlanCandidate,
 ): WriteReason | undefined {
   const { plan, basis } = state;
   if (!plan || !basis) {
@@ -95,13 +95,13 @@ function findUrgentReason(
 }
 
 /**
- * Returns undefined when the stored plan stands. A plan that differs only
+ * Returns undefined to keep the stored plan. A plan that differs only
  * because the SOC has moved waits for 16:00, so that checks cause few writes.
  * While a source fails, only an urgent reason replaces a recent plan.
  */
 export function findReplanReason(
   state: AutomationState,
-  candidate: Candidate,
+  candidate: PlanCandidate,
   requestedReason?: WriteReason,
 ): WriteReason | undefined {
   if (requestedReason && requestedReason !== 'dailyPlan') {

@@ -20,7 +20,7 @@ export function isOwnTable(
   );
 }
 
-/** A save by the owner counts from the moment it is sent, as it may land late. */
+/** A save by the owner counts from the moment it is sent, as it may be applied late. */
 export function findPauseCause(
   ownership: Ownership,
   controls: PlantControls,

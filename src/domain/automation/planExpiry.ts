@@ -6,8 +6,9 @@ import { toPlantMoment } from '@/utils/plantTime';
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
 /**
- * No plan made before these expiries corrects them. The delay lets a check do
- * so first, and moves the reminder of a clock change out of the night.
+ * For these causes only a plan made after the expiry corrects the table, so the
+ * reminder follows it. The delay lets a periodic check replan first, and puts the
+ * reminder of a clock change in the morning.
  */
 const REMINDER_DELAYS_MS: Partial<Record<ExpiryCause, number>> = {
   solarExportBlock: HALF_HOUR_MS,
@@ -26,7 +27,7 @@ export function getPlanExpiry({
 }
 
 /** Moves a time in the night back to the evening before it. */
-function avoidNight(at: Timestamp, timeZone: string): Timestamp {
+function clampToReminderHours(at: Timestamp, timeZone: string): Timestamp {
   const time = toPlantMoment(at, timeZone);
   if (time.hour() < FIRST_REMINDER_HOUR) {
     time.subtract(1, 'day');
@@ -37,7 +38,7 @@ function avoidNight(at: Timestamp, timeZone: string): Timestamp {
 }
 
 /** Returns a time after `now` at which opening the app corrects the table. */
-export function getReminderTime(
+export function getExpiryReminderTime(
   { at, cause }: PlanExpiry,
   now: Timestamp,
   timeZone: string,
@@ -47,6 +48,6 @@ export function getReminderTime(
     return at + delayMs;
   }
   const leadTime = at - REMINDER_LEAD_MS;
-  const times = [avoidNight(leadTime, timeZone), leadTime];
+  const times = [clampToReminderHours(leadTime, timeZone), leadTime];
   return times.find(time => time > now) ?? at;
 }

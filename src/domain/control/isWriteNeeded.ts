@@ -16,7 +16,7 @@ function getSubject(write: WriteRequest): string {
 
 /**
  * A write that the inverter already shows is still needed while an earlier
- * write of the same toggle, or of the schedule, may be on its way.
+ * write of the same toggle, or of the schedule, may still be applied.
  */
 export function isWriteNeeded(
   write: PendingWrite,

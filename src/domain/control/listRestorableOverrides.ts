@@ -2,7 +2,7 @@ import type { OverrideKind, PlantControls } from '@/types/control';
 
 import { isOverrideOn, OVERRIDE_KINDS } from './overrides';
 
-/** The overrides that the app turned off, or may yet, and can turn back on. */
+/** The overrides that are off with a baseline, or have a pending write to off. */
 export function listRestorableOverrides({
   state,
   pendingWrites,

@@ -8,7 +8,7 @@ import { getClearSkyRadiation, getPredictedKwh } from './clearSky';
 import { getClearSkyIndex } from './getClearSkyIndex';
 
 /** Buying too little costs more than buying too much, so estimates run low. */
-const CAUTION_FACTOR = 2 / 3;
+const CONSERVATIVE_FACTOR = 2 / 3;
 
 /** Returns each UTC hour that overlaps `range`, at a fraction of clear sky. */
 export function createForecast(
@@ -27,11 +27,11 @@ export function createForecast(
   return forecast;
 }
 
-export function createCautiousForecast({
+export function createConservativeForecast({
   location,
   range,
   history,
 }: ForecastRequest): SolarForecast[] {
   const clearSkyIndex = getClearSkyIndex(history, location);
-  return createForecast(location, range, CAUTION_FACTOR * clearSkyIndex);
+  return createForecast(location, range, CONSERVATIVE_FACTOR * clearSkyIndex);
 }

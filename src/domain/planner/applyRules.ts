@@ -58,7 +58,7 @@ function applyRule(
   }
 }
 
-/** The planner's floor exists only for its sale, but the owner's own stays. */
+/** Drops a planned sale with its target SOC. An owner's slot keeps its target SOC. */
 function stopSelling(current: Directive, requested: Directive): Directive {
   if (!current.setting.sell) {
     return current;

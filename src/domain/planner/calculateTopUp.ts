@@ -8,7 +8,7 @@ import type { PeriodFactory } from './createPeriodFactory';
 import { createSettingLookup, simulateRepeatedDay } from './dailyCost';
 import { getEndMinute, getNextOccurrence } from './dailyRange';
 import { createDirective, roundUpSoc } from './directives';
-import { getNeededSoc } from './getNeededSoc';
+import { getRequiredSoc } from './getRequiredSoc';
 import { simulateBattery } from './simulateBattery';
 import { splitTimeRange } from './splitTimeRange';
 import type { DailyWindow, Period } from './types';
@@ -54,15 +54,15 @@ function getSurplusKwh(day: TypicalDay, window: DailyWindow): number {
   );
 }
 
-/** Returns the SOC that lasts from the window's end until the next cheap band. */
-function getLastingSoc(day: TypicalDay, window: DailyWindow): number {
+/** Returns the SOC that covers the load from the window's end until the next cheap band. */
+function getRequiredEndSoc(day: TypicalDay, window: DailyWindow): number {
   const periods = rotatePeriods(day.periods, getEndMinute(window));
   const endIndex = periods.findIndex(
     ({ importP }) => importP === day.cheapestImportP,
   );
   return (
     day.selfUseSetting.targetSoc +
-    getNeededSoc(day, periods.slice(0, endIndex), day.cheapestImportP)
+    getRequiredSoc(day, periods.slice(0, endIndex), day.cheapestImportP)
   );
 }
 
@@ -82,7 +82,7 @@ export function calculateTopUp(
         : settings.targetSoc -
           getSurplusKwh(day, window) / day.battery.kwhPerSoc;
     const targetSoc = roundUpSoc(
-      Math.max(shortfallSoc, getLastingSoc(day, window)),
+      Math.max(shortfallSoc, getRequiredEndSoc(day, window)),
     );
     if (targetSoc >= settings.targetSoc) {
       return window;

@@ -8,14 +8,14 @@ import { isSameSetting } from './directives';
 import { getTableDirective, listBoundaries } from './layers';
 import type { Layers, SlotSetting } from './types';
 
-interface Row {
+interface TableRow {
   startMinute: number;
   setting: SlotSetting;
 }
 
 /** Stops at the first row that the inverter has no slot for. */
-function listRows(input: PlanInput, layers: Layers): Row[] {
-  const rows: Row[] = [];
+function listRows(input: PlanInput, layers: Layers): TableRow[] {
+  const rows: TableRow[] = [];
   for (const startMinute of listBoundaries(layers)) {
     const { setting } = getTableDirective(input, layers, startMinute);
     const previousRow = rows.at(-1);
@@ -34,7 +34,7 @@ export function fitsSixSlots(input: PlanInput, layers: Layers): boolean {
 }
 
 /** Splits on a half hour, because some inverters ignore other start times. */
-function splitLongestRow(rows: Row[]): Row[] {
+function splitLongestRow(rows: TableRow[]): TableRow[] {
   const durations = rows.map(
     (row, index) =>
       (rows[index + 1]?.startMinute ?? MINUTES_PER_DAY) - row.startMinute,

@@ -72,7 +72,7 @@ export function getDailyCostP(day: TypicalDay, windows: DailyWindow[]): number {
 }
 
 /** Returns the cheapest of `candidates` if it saves enough, else `current`. */
-export function selectCheapestWindows(
+export function selectLowestCostWindows(
   day: TypicalDay,
   current: DailyWindow[],
   candidates: DailyWindow[][],

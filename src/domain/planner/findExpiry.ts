@@ -19,7 +19,7 @@ import {
   getDatedDirective,
   getTableDirective,
   listBoundaries,
-  listRulesAtMinute,
+  listRulesAtClockMinute,
 } from './layers';
 import type { Layers } from './types';
 
@@ -32,7 +32,7 @@ export function isSolarExportBlocked(
   rules: RuleWindow[],
   minute: ClockMinute,
 ): boolean {
-  return omitOverriddenRules(listRulesAtMinute(rules, minute)).some(
+  return omitOverriddenRules(listRulesAtClockMinute(rules, minute)).some(
     isSolarBlockRule,
   );
 }

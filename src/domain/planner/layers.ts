@@ -7,7 +7,7 @@ import { MINUTES_PER_DAY, wrapMinuteOfDay } from '@/utils/clockTime';
 import type { RuleWindow } from '../rules/ruleWindow';
 import {
   listRuleBoundaries,
-  listRulesAt,
+  listRulesAtMinuteOfWeek,
   listRulesAtTimeOfDay,
   MINUTES_PER_WEEK,
 } from '../rules/ruleWindow';
@@ -24,11 +24,14 @@ import type { BumpWindow, ClockRange, Directive, Layers } from './types';
 /** 1970-01-01 was a Thursday. */
 const EPOCH_MINUTE_OF_WEEK = 3 * MINUTES_PER_DAY;
 
-export function listRulesAtMinute(
+export function listRulesAtClockMinute(
   rules: RuleWindow[],
   minute: ClockMinute,
 ): Rule[] {
-  return listRulesAt(rules, (minute + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK);
+  return listRulesAtMinuteOfWeek(
+    rules,
+    (minute + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK,
+  );
 }
 
 export function listBumpsAt(
@@ -45,7 +48,7 @@ export function getNextRuleOccurrence(
   return getNextOccurrence(createDailyRange(startMinute, endMinute), now);
 }
 
-/** Keeps the bump slots and rules whose next time on the clock is a real one. */
+/** Keeps the bump slots and rules whose next daily repetition is on one of their dates. */
 export function selectDueLayers(input: PlanInput, layers: Layers): Layers {
   const now = toClockMinute(input.now, input.timeZone);
   return {
@@ -55,7 +58,7 @@ export function selectDueLayers(input: PlanInput, layers: Layers): Layers {
     ),
     rules: layers.rules.filter(window => {
       const { start } = getNextRuleOccurrence(window, now);
-      return listRulesAtMinute([window], start).length > 0;
+      return listRulesAtClockMinute([window], start).length > 0;
     }),
   };
 }
@@ -124,6 +127,6 @@ export function getDatedDirective(
   minute: ClockMinute,
 ): Directive {
   const bumps = listBumpsAt(layers.bumps, minute);
-  const rules = listRulesAtMinute(layers.rules, minute);
+  const rules = listRulesAtClockMinute(layers.rules, minute);
   return combineLayers(input, layers, minute, bumps, rules);
 }

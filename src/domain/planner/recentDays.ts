@@ -9,7 +9,7 @@ import { HISTORY_DAY_COUNT } from '../forecast/getClearSkyIndex';
 /** By half hour of the plant's clock. A gap is `undefined`. */
 export type MeasuredDay = (EnergyInterval | undefined)[];
 
-/** Stands in for missing history: 9 kWh a day, in four blocks of six hours. */
+/** The default without history: 9 kWh a day, in four blocks of six hours. */
 const DEFAULT_BLOCK_LOADS_KWH = [1.2, 2.1, 2.4, 3.3];
 const HALF_HOURS_PER_BLOCK =
   HALF_HOURS_PER_DAY / DEFAULT_BLOCK_LOADS_KWH.length;

@@ -6,7 +6,7 @@ import {
   canFitWindows,
   getDailyCostP,
   MIN_DAILY_GAIN_P,
-  selectCheapestWindows,
+  selectLowestCostWindows,
 } from './dailyCost';
 import {
   createDailyRange,
@@ -44,12 +44,12 @@ function createChargeWindows(
     }));
 }
 
-/** Judged without solar, because the table also has to serve dull days. */
-function isChargingWorthwhile(
+/** Evaluated without solar, because the table also repeats on overcast days. */
+function isChargingProfitable(
   day: TypicalDay,
   windows: DailyWindow[],
 ): boolean {
-  const dullDay = {
+  const dayWithoutSolar = {
     ...day,
     samples: [day.periods.map(period => ({ ...period, solarKwh: 0 }))],
   };
@@ -57,7 +57,8 @@ function isChargingWorthwhile(
   return (
     day.periods.some(period => canSellAt(day, period)) ||
     (day.periods.some(period => period.importP > deliveredCostP) &&
-      getDailyCostP(dullDay, windows) < getDailyCostP(dullDay, []))
+      getDailyCostP(dayWithoutSolar, windows) <
+        getDailyCostP(dayWithoutSolar, []))
   );
 }
 
@@ -91,7 +92,7 @@ function addRangeIfRequired(
   const candidates = listExtensions(range, windows)
     .map(extension => createChargeWindows(day, [...windows, extension]))
     .filter(candidate => candidate.length > 0 && canFitWindows(candidate));
-  const extendedWindows = selectCheapestWindows(day, windows, candidates);
+  const extendedWindows = selectLowestCostWindows(day, windows, candidates);
   if (extendedWindows === windows) {
     return windows;
   }
@@ -120,7 +121,7 @@ export function selectCheapWindows(typicalDay: TypicalDay): DailyWindow[] {
   // What is required follows from the forecast, not from past days' solar.
   const day = { ...typicalDay, samples: [typicalDay.periods] };
   const cheapestWindows = createChargeWindows(day, day.cheapestRanges);
-  if (!isChargingWorthwhile(day, cheapestWindows)) {
+  if (!isChargingProfitable(day, cheapestWindows)) {
     return [];
   }
   const importPrices = day.periods.map(period => period.importP);

@@ -1,6 +1,6 @@
 import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { MAX_SOC } from '../schedule/slots';
-import { canFitWindows, selectCheapestWindows } from './dailyCost';
+import { canFitWindows, selectLowestCostWindows } from './dailyCost';
 import { createHalfHourRange, listHalfHours } from './dailyRange';
 import { createDirective } from './directives';
 import type { DailyRange, DailyWindow, Period } from './types';
@@ -53,5 +53,9 @@ export function selectHoldWindows(
   const candidates = listHoldRanges(day, windows).flatMap(range =>
     directives.map(directive => [...windows, { ...range, directive }]),
   );
-  return selectCheapestWindows(day, windows, candidates.filter(canFitWindows));
+  return selectLowestCostWindows(
+    day,
+    windows,
+    candidates.filter(canFitWindows),
+  );
 }

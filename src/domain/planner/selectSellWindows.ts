@@ -1,9 +1,9 @@
 import { wrapHalfHour } from '@/utils/halfHours';
 import { MAX_SOC } from '../schedule/slots';
-import { canFitWindows, selectCheapestWindows } from './dailyCost';
+import { canFitWindows, selectLowestCostWindows } from './dailyCost';
 import { createHalfHourRange, getEndMinute, listHalfHours } from './dailyRange';
 import { createDirective, roundUpSoc, SELL_RESERVE_SOC } from './directives';
-import { getNeededSoc } from './getNeededSoc';
+import { getRequiredSoc } from './getRequiredSoc';
 import { getDeliveredCostP } from './simulateBattery';
 import type { DailyRange, DailyWindow, Period } from './types';
 import type { TypicalDay } from './typicalDay';
@@ -36,13 +36,13 @@ function getSaleFloorSoc(
   const nextChargeIndex = periods.findIndex(({ halfHour }) =>
     chargeHalfHours.has(halfHour),
   );
-  const neededSoc = getNeededSoc(
+  const requiredSoc = getRequiredSoc(
     day,
     periods.slice(0, nextChargeIndex),
     exportP,
   );
   const reserveSoc = Math.max(SELL_RESERVE_SOC, day.selfUseSetting.targetSoc);
-  return roundUpSoc(reserveSoc + neededSoc);
+  return roundUpSoc(reserveSoc + requiredSoc);
 }
 
 /** Grows from `seed` towards the better price, and backwards on a tie. */
@@ -126,7 +126,7 @@ export function selectSellWindows(
   });
   // A sale that cannot fit is still chosen, so that the plan lists it as dropped.
   const fitting = candidates.filter(canFitWindows);
-  return selectCheapestWindows(
+  return selectLowestCostWindows(
     day,
     windows,
     fitting.length > 0 ? fitting : candidates,

@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '@/utils/clockTime';
 import {
   ALL_DAYS,
   listRuleBoundaries,
-  listRulesAt,
+  listRulesAtMinuteOfWeek,
   listRuleWindows,
 } from './ruleWindow';
 import { hasCheckedCondition } from './socCondition';
@@ -68,7 +68,7 @@ export function getRuleOverrides(rules: Rule[]): Map<string, RuleOverride> {
   for (const minuteOfWeek of ALL_DAYS.flatMap(day =>
     boundaries.map(minute => (day - 1) * MINUTES_PER_DAY + minute),
   )) {
-    const activeRules = listRulesAt(windows, minuteOfWeek);
+    const activeRules = listRulesAtMinuteOfWeek(windows, minuteOfWeek);
     const overriders = mapOverriddenRules(activeRules);
     for (const rule of activeRules) {
       const overrider = overriders.get(rule);

@@ -64,7 +64,7 @@ export function listRulesAtTimeOfDay(
  * Returns the rules whose window contains `minuteOfWeek`, which counts from
  * Monday 00:00. A window that crosses midnight belongs to the day of its start.
  */
-export function listRulesAt(
+export function listRulesAtMinuteOfWeek(
   windows: RuleWindow[],
   minuteOfWeek: number,
 ): Rule[] {

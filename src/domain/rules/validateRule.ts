@@ -20,7 +20,7 @@ export const RULE_ACTIONS: RuleAction[] = [
   'allowExport',
 ];
 
-export const timeSchema = string()
+export const fiveMinuteTimeSchema = string()
   .required('required')
   .matches(/^([01]\d|2[0-3]):[0-5][05]$/, 'notFiveMinuteStep');
 
@@ -33,8 +33,8 @@ const ruleSchema = object({
     .test('isoWeekdays', 'outOfRange', (days = []) =>
       days.every(day => ALL_DAYS.includes(day)),
     ),
-  start: timeSchema,
-  end: timeSchema.test(
+  start: fiveMinuteTimeSchema,
+  end: fiveMinuteTimeSchema.test(
     'differsFromStart',
     'emptyWindow',
     (end, { parent }) => end !== parent.start,

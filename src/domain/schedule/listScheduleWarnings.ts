@@ -34,8 +34,8 @@ export function findIgnoredStart(
   storedSlots: ScheduleSlot[],
 ): ScheduleSlot | undefined {
   return writtenSlots.find(
-    ({ start }, position) =>
-      start !== storedSlots[position]?.start &&
+    ({ start }, arrayIndex) =>
+      start !== storedSlots[arrayIndex]?.start &&
       toMinuteOfDay(start) % MINUTES_PER_HALF_HOUR !== 0,
   );
 }

@@ -6,20 +6,20 @@ import { orderByStart, SLOT_STEP_MINUTES } from './slots';
 
 /**
  * Returns the step nearest to `requestedMinute` that lies between the
- * neighbours of `startMinutes[position]`, or that start if no step does.
+ * neighbours of `startMinutes[arrayIndex]`, or that start if no step does.
  */
 export function snapStartMinute(
   startMinutes: number[],
-  position: number,
+  arrayIndex: number,
   requestedMinute: number,
 ): number {
   'worklet';
-  const previousMinute = startMinutes[position - 1] ?? -1;
-  const nextMinute = startMinutes[position + 1] ?? MINUTES_PER_DAY;
+  const previousMinute = startMinutes[arrayIndex - 1] ?? -1;
+  const nextMinute = startMinutes[arrayIndex + 1] ?? MINUTES_PER_DAY;
   const firstStep = Math.floor(previousMinute / SLOT_STEP_MINUTES) + 1;
   const lastStep = Math.ceil(nextMinute / SLOT_STEP_MINUTES) - 1;
   if (firstStep > lastStep) {
-    return startMinutes[position] ?? requestedMinute;
+    return startMinutes[arrayIndex] ?? requestedMinute;
   }
   const requestedStep = Math.round(requestedMinute / SLOT_STEP_MINUTES);
   return clamp(requestedStep, firstStep, lastStep) * SLOT_STEP_MINUTES;

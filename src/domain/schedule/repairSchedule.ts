@@ -13,9 +13,9 @@ import {
 import { getMinTargetSoc, validateSchedule } from './validateSchedule';
 
 function sortSchedule(slots: ScheduleSlot[]): ScheduleSlot[] {
-  return orderByStart(slots).map((slot, position) => ({
+  return orderByStart(slots).map((slot, arrayIndex) => ({
     ...slot,
-    index: position + 1,
+    index: arrayIndex + 1,
   }));
 }
 

@@ -52,8 +52,8 @@ export function validateSchedule(
     );
   }
   const schemas = createFieldSchemas(limits);
-  return slots.flatMap((slot, position) => {
-    const context = { previousStart: slots[position - 1]?.start };
+  return slots.flatMap((slot, arrayIndex) => {
+    const context = { previousStart: slots[arrayIndex - 1]?.start };
     return SLOT_FIELDS.filter(
       field =>
         !schemas[field].isValidSync(slot[field], { strict: true, context }),

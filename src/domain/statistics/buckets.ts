@@ -12,7 +12,7 @@ import { getDayRange } from '@/utils/plantTime';
 import { listDates, toCalendarMonth } from './calendar';
 import { hasEnergyData, sumEnergyTotals } from './energyTotals';
 
-function getStatus(
+function getBucketStatus(
   range: TimeRange,
   hasData: boolean,
   syncedAt: Timestamp | undefined,
@@ -39,7 +39,7 @@ export function createHourBuckets(
       interval => interval.start >= start && interval.start < end,
     );
     const totals = sumEnergyTotals(parts);
-    const status = getStatus(
+    const status = getBucketStatus(
       { start, end },
       hasEnergyData(totals),
       syncTimes[date],
@@ -71,7 +71,7 @@ export function createDayBuckets(
       date,
       ...range,
       totals,
-      status: getStatus(range, hasEnergyData(totals), syncedAt),
+      status: getBucketStatus(range, hasEnergyData(totals), syncedAt),
     };
   });
 }

@@ -7,7 +7,7 @@ import type {
 
 import { createEnergyTotals, sumEnergyTotals } from './energyTotals';
 
-/** A percentage of less than this says nothing. */
+/** No percentage change is computed from a smaller previous value. */
 const MIN_BASE_KWH = 0.1;
 
 function isComplete(bucket: Bucket | undefined): boolean {

@@ -20,7 +20,7 @@ export const MAX_BAND_COUNT = HALF_HOURS_PER_DAY;
 export const MIN_PRICE_P = -100;
 export const MAX_PRICE_P = 200;
 
-const timeSchema = string()
+const halfHourTimeSchema = string()
   .required('required')
   .matches(/^([01]\d|2[0-3]):[03]0$/, 'notHalfHour');
 
@@ -31,14 +31,17 @@ export const priceSchema = number()
   .max(MAX_PRICE_P, 'outOfRange');
 
 const bandSchema = object({
-  start: timeSchema,
-  end: timeSchema,
+  start: halfHourTimeSchema,
+  end: halfHourTimeSchema,
   importP: priceSchema,
   exportP: priceSchema,
 });
 
 function hasValidTimes(band: Partial<Band>): band is BandTimes {
-  return timeSchema.isValidSync(band.start) && timeSchema.isValidSync(band.end);
+  return (
+    halfHourTimeSchema.isValidSync(band.start) &&
+    halfHourTimeSchema.isValidSync(band.end)
+  );
 }
 
 /** Merges consecutive half hours with the same fault, also over midnight. */

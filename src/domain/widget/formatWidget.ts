@@ -19,7 +19,7 @@ import { formatPower, formatTime, formatDateTime } from '@/utils/format';
 
 import { createWidgetUrl } from './widgetUrl';
 
-/** Two background intervals. The dashboard's 5 minutes would nearly always apply. */
+/** Two background check intervals. At the dashboard's 5 minutes it would nearly always be stale. */
 export const WIDGET_STALE_AFTER_MINUTES = 30;
 
 const CELL_COUNT = 10;

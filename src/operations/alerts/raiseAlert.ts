@@ -1,6 +1,6 @@
 import { alertCooldownRepository } from '@/database/alertCooldownRepository';
 import { addAlertEvents } from '@/database/alertEventRepository';
-import { isCooldownOver } from '@/domain/alerts/isCooldownOver';
+import { hasCooldownElapsed } from '@/domain/alerts/hasCooldownElapsed';
 import { hasPro } from '@/operations/pro/requirePro';
 import type { Alert, AlertType } from '@/types/alert';
 import type {
@@ -40,7 +40,7 @@ export function raiseAlert(services: Services, alert: Alert): Promise<void> {
   return services.runExclusive(key, async () => {
     const at = clock.now();
     const cooldown = (await alertCooldownRepository.get(database))?.[key];
-    if (!isCooldownOver(cooldown, at) || !(await hasPro(services))) {
+    if (!hasCooldownElapsed(cooldown, at) || !(await hasPro(services))) {
       return;
     }
     const { title, message } = await describeAlert(services, alert);

@@ -4,7 +4,7 @@ import { controlsRepository } from '@/database/controlsRepository';
 import type { OverrideReminders } from '@/database/overrideReminderRepository';
 import { overrideReminderRepository } from '@/database/overrideReminderRepository';
 import { getPlant } from '@/database/plantRepository';
-import { getReminderTime } from '@/domain/alerts/getReminderTime';
+import { getOverrideReminderTime } from '@/domain/alerts/getOverrideReminderTime';
 import { OVERRIDE_KINDS } from '@/domain/control/overrides';
 import type { OverrideKind } from '@/types/control';
 import type { LocalNotification } from '@/types/notification';
@@ -37,7 +37,7 @@ export function updateOverrideReminders(
     const reminders: OverrideReminders = {};
     for (const kind of OVERRIDE_KINDS) {
       const reminder = createReminder(plant, kind);
-      const at = getReminderTime(controls, kind);
+      const at = getOverrideReminderTime(controls, kind);
       const previousAt = previous?.[kind];
       // A reminder that is still ahead is scheduled again, because iOS may
       // have dropped it while permission was missing.

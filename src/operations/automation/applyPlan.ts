@@ -14,14 +14,14 @@ import { getErrorCode, hasErrorCode } from '@/utils/AppError';
 
 import {
   patchOwnership,
-  patchState,
+  patchAutomationState,
   readAutomationRecords,
 } from './automationRecords';
 import { reportWriteFailure } from './reportProblems';
 import { setPlanExpiry } from './setPlanExpiry';
 
-/** The records and the writer of one turn in the plant's write queue. */
-export interface WriteTurn {
+/** The records and the writer of one task in the plant's write queue. */
+export interface WriteContext {
   records: AutomationRecords;
   controls: PlantControls;
   send: SendWrite;
@@ -32,7 +32,7 @@ const MAX_OWN_TABLE_COUNT = 8;
 /** Stores all that must survive if the process ends during the write. */
 async function prepareWrite(
   services: Services,
-  { records, controls }: WriteTurn,
+  { records, controls }: WriteContext,
   proposal: PlanProposal,
 ): Promise<void> {
   const { plant, ownership, manualSchedule } = records;
@@ -70,7 +70,7 @@ export async function markPlanApplied(
   if (!(await hasUnsettledWrite(services, plant.id))) {
     await patchOwnership(services, plant.id, { tables: [proposal.slots] });
   }
-  await patchState(services, plant.id, {
+  await patchAutomationState(services, plant.id, {
     plan: { ...proposal, status: 'applied', appliedAt },
     appliedAt,
     writeFailure: undefined,
@@ -110,7 +110,7 @@ async function markPlanFailed(
     at: services.clock.now(),
     count: (state.writeFailure?.count ?? 0) + 1,
   };
-  await patchState(services, plant.id, {
+  await patchAutomationState(services, plant.id, {
     plan: { ...proposal, status: 'failed' },
     writeFailure,
   });
@@ -120,16 +120,16 @@ async function markPlanFailed(
 /** Writes the table unless the inverter holds it, and stores the outcome. */
 export async function applyPlan(
   services: Services,
-  turn: WriteTurn,
+  writeContext: WriteContext,
   proposal: PlanProposal,
   reason: WriteReason,
 ): Promise<void> {
-  const { records, controls, send } = turn;
+  const { records, controls, send } = writeContext;
   const { slots } = proposal;
-  await prepareWrite(services, turn, proposal);
+  await prepareWrite(services, writeContext, proposal);
   if (!isEqual(slots, controls.state.slots)) {
     const plan: Plan = { ...proposal, status: 'draft' };
-    await patchState(services, records.plant.id, { plan });
+    await patchAutomationState(services, records.plant.id, { plan });
   }
   try {
     await send({

@@ -97,7 +97,7 @@ export async function readAutomationRecords(
   };
 }
 
-export function patchSettings(
+export function patchAutomationSettings(
   { database }: Services,
   plantId: string,
   { choices, ...patch }: Partial<AutomationSettings>,
@@ -113,7 +113,7 @@ export function patchSettings(
   );
 }
 
-export function patchState(
+export function patchAutomationState(
   { database }: Services,
   plantId: string,
   patch: Partial<AutomationState>,

@@ -5,7 +5,7 @@ import type { Services } from '@/types/services';
 
 import {
   patchOwnership,
-  patchSettings,
+  patchAutomationSettings,
   readAutomationRecords,
 } from './automationRecords';
 import { replan } from './replan';
@@ -28,7 +28,7 @@ export async function startAutomation(
     pauseCause: undefined,
     tables: isForeignTable ? [controls.state.slots] : ownership.tables,
   });
-  await patchSettings(services, plantId, {
+  await patchAutomationSettings(services, plantId, {
     isEnabled: true,
     isClockConfirmed: true,
   });
@@ -40,7 +40,7 @@ export async function disableAutomation(
   services: Services,
   plantId: string,
 ): Promise<void> {
-  await patchSettings(services, plantId, { isEnabled: false });
+  await patchAutomationSettings(services, plantId, { isEnabled: false });
   await replan(services, plantId);
 }
 
@@ -50,6 +50,6 @@ export async function changePlannerSettings(
   choices: Partial<PlannerSettings>,
 ): Promise<void> {
   await requirePro(services);
-  await patchSettings(services, plantId, { choices });
+  await patchAutomationSettings(services, plantId, { choices });
   await replan(services, plantId);
 }

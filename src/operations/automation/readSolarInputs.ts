@@ -21,7 +21,7 @@ export interface SolarInputs {
   failure?: SourceFailure;
 }
 
-/** Resolves when `task` settles or after `timeoutMs`. The task carries on. */
+/** Resolves when `task` settles or after `timeoutMs`. `task` is not cancelled. */
 function waitUntilSettled(
   task: Promise<unknown>,
   timeoutMs: number,
@@ -35,7 +35,7 @@ function waitUntilSettled(
   });
 }
 
-/** Returns whole days only. Those that arrive late serve the next plan. */
+/** Returns whole days only. Days stored after the timeout are used by the next plan. */
 async function readHistory(
   services: Services,
   { id, timeZone }: Plant,
@@ -53,8 +53,8 @@ async function readHistory(
 }
 
 /**
- * While the source fails, the last forecast stands in. An hour that has no
- * forecast counts as dark, so the plan errs towards a full battery.
+ * While the source fails, the stored forecast is the fallback. An hour without
+ * a forecast has no solar, which biases the plan towards a full battery.
  */
 export async function readSolarInputs(
   services: Services,

@@ -5,15 +5,15 @@ import {
   createPlanBasis,
   createPlanInput,
 } from '@/domain/automation/createPlanInput';
-import type { Candidate } from '@/domain/automation/findReplanReason';
+import type { PlanCandidate } from '@/domain/automation/findReplanReason';
 import { findReplanReason } from '@/domain/automation/findReplanReason';
 import { createPlan } from '@/domain/planner/createPlan';
 import type { WriteReason } from '@/types/control';
 import type { Services } from '@/types/services';
 
-import type { WriteTurn } from './applyPlan';
+import type { WriteContext } from './applyPlan';
 import { applyPlan, markPlanApplied } from './applyPlan';
-import { patchState } from './automationRecords';
+import { patchAutomationState } from './automationRecords';
 import { cancelObsoleteReminder, pauseIfTableChanged } from './checkOwnership';
 import type { SolarInputs } from './readSolarInputs';
 import { reportBlocker } from './reportProblems';
@@ -24,10 +24,10 @@ import {
 
 function createCandidate(
   { clock }: Services,
-  { records, controls }: WriteTurn,
+  { records, controls }: WriteContext,
   { history, forecast }: SolarInputs,
   isActive: boolean,
-): Candidate | undefined {
+): PlanCandidate | undefined {
   const now = clock.now();
   const input = createPlanInput(records, { now, history, forecast });
   if (!input) {
@@ -43,37 +43,37 @@ function createCandidate(
 
 async function adoptCandidate(
   services: Services,
-  turn: WriteTurn,
-  candidate: Candidate,
+  writeContext: WriteContext,
+  candidate: PlanCandidate,
   requestedReason?: WriteReason,
 ): Promise<void> {
-  const { plant, state } = turn.records;
+  const { plant, state } = writeContext.records;
   const { basis, proposal, inverterSlots } = candidate;
   const reason = findReplanReason(state, candidate, requestedReason);
   const isPlanKept = !reason && state.sourceFailures.length > 0;
-  await patchState(services, plant.id, { isPlanKept });
+  await patchAutomationState(services, plant.id, { isPlanKept });
 
   if (!reason) {
     const { plan } = state;
-    const hasLandedLate =
+    const wasAppliedLate =
       basis.isActive &&
       plan?.status !== 'applied' &&
       isEqual(plan?.slots, inverterSlots);
-    if (plan && hasLandedLate) {
-      await markPlanApplied(services, turn.records, plan);
+    if (plan && wasAppliedLate) {
+      await markPlanApplied(services, writeContext.records, plan);
     }
     return;
   }
   if (basis.isActive) {
-    await applyPlan(services, turn, proposal, reason);
+    await applyPlan(services, writeContext, proposal, reason);
   } else {
-    await patchState(services, plant.id, {
+    await patchAutomationState(services, plant.id, {
       plan: { ...proposal, status: 'draft' },
       writeFailure: undefined,
     });
   }
-  // Stored last, so that an interrupted write leaves its reason due.
-  await patchState(services, plant.id, { basis });
+  // Stored last, so that the next check repeats an interrupted write.
+  await patchAutomationState(services, plant.id, { basis });
 }
 
 /**
@@ -82,11 +82,11 @@ async function adoptCandidate(
  */
 export async function reconcilePlan(
   services: Services,
-  turn: WriteTurn,
+  writeContext: WriteContext,
   solarInputs: SolarInputs,
   requestedReason?: WriteReason,
 ): Promise<void> {
-  const { records, controls, send } = turn;
+  const { records, controls, send } = writeContext;
   const { plant, settings, state } = records;
   const isPaused = await pauseIfTableChanged(services, records);
   await cancelObsoleteReminder(services, records, controls);
@@ -98,11 +98,19 @@ export async function reconcilePlan(
   }
 
   const isActive = isRunning && !blocker;
-  const candidate = createCandidate(services, turn, solarInputs, isActive);
+  const candidate = createCandidate(
+    services,
+    writeContext,
+    solarInputs,
+    isActive,
+  );
   if (candidate) {
-    await adoptCandidate(services, turn, candidate, requestedReason);
+    await adoptCandidate(services, writeContext, candidate, requestedReason);
   } else {
-    await patchState(services, plant.id, { plan: undefined, basis: undefined });
+    await patchAutomationState(services, plant.id, {
+      plan: undefined,
+      basis: undefined,
+    });
   }
 
   if (isActive && candidate?.proposal.blocksSolarExport) {

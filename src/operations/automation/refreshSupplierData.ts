@@ -13,7 +13,7 @@ import type { Services } from '@/types/services';
 import type { Band, DispatchSlot, SupplierAccount } from '@/types/tariff';
 import { AppError, hasErrorCode } from '@/utils/AppError';
 
-/** The owner's edits stand until the supplier's rates themselves change. */
+/** The owner's edits are kept until the supplier's rates themselves change. */
 async function storeRates(
   { database }: Services,
   plantId: string,

@@ -10,7 +10,10 @@ import type { Services } from '@/types/services';
 import { AppError, getErrorCode } from '@/utils/AppError';
 import { HALF_HOUR_MS, MINUTE_MS } from '@/utils/duration';
 
-import { patchState, readAutomationRecords } from './automationRecords';
+import {
+  patchAutomationState,
+  readAutomationRecords,
+} from './automationRecords';
 import { readSolarInputs } from './readSolarInputs';
 import { reconcilePlan } from './reconcilePlan';
 import { refreshSupplierData } from './refreshSupplierData';
@@ -18,7 +21,7 @@ import { cleanUpAutomation } from './stopAutomation';
 
 const MAX_SNAPSHOT_AGE_MS = MINUTE_MS;
 
-/** If the read fails, a stored SOC will do: a withdrawn slot must still go. */
+/** Falls back to the stored snapshot, so that a withdrawn slot is still removed. */
 async function updateSnapshot(
   services: Services,
   { plant, snapshot }: AutomationRecords,
@@ -40,7 +43,7 @@ async function planPlant(
     readSolarInputs(services, plant),
   ]);
   await runInWriteQueue(services, plant.id, async (controls, send) => {
-    await patchState(services, plant.id, {
+    await patchAutomationState(services, plant.id, {
       checkedAt: services.clock.now(),
       checkFailure: undefined,
       sourceFailures: [supplierFailure, solarInputs.failure].filter(
@@ -49,8 +52,8 @@ async function planPlant(
     });
     // Read again: the owner may have changed a setting during the waits above.
     const records = await readAutomationRecords(services, plant.id);
-    const turn = { records, controls, send };
-    await reconcilePlan(services, turn, solarInputs, reason);
+    const writeContext = { records, controls, send };
+    await reconcilePlan(services, writeContext, solarInputs, reason);
   });
 }
 
@@ -58,7 +61,8 @@ async function planPlant(
  * Plans the plant and, with the master switch on, writes the table. Without a
  * `reason`, the stored plan is replaced only if a new one is due. A failure of
  * the inverter or a source is stored in the automation state, not thrown.
- * Without Pro it leaves the switch to the check, which asks the store first.
+ * Without Pro it does not plan: `runPeriodicCheck` turns automation off after it
+ * has refreshed the entitlement.
  */
 export function replan(
   services: Services,
@@ -76,7 +80,7 @@ export function replan(
       }
     } catch (error) {
       const checkFailure = getErrorCode(error);
-      await patchState(services, plantId, { checkFailure });
+      await patchAutomationState(services, plantId, { checkFailure });
       if (!(error instanceof AppError)) {
         throw error;
       }

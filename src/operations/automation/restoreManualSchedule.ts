@@ -6,7 +6,7 @@ import type { Services } from '@/types/services';
 
 import {
   patchOwnership,
-  patchSettings,
+  patchAutomationSettings,
   readAutomationRecords,
 } from './automationRecords';
 import { setPlanExpiry } from './setPlanExpiry';
@@ -22,7 +22,7 @@ export async function restoreManualSchedule(
   plantId: string,
 ): Promise<void> {
   const { database } = services;
-  await patchSettings(services, plantId, { isEnabled: false });
+  await patchAutomationSettings(services, plantId, { isEnabled: false });
   await runInWriteQueue(services, plantId, async (controls, send) => {
     const { plant, manualSchedule } = await readAutomationRecords(
       services,

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { getReminderTime } from '@/domain/automation/planExpiry';
+import { getExpiryReminderTime } from '@/domain/automation/planExpiry';
 import type { PlanExpiry } from '@/types/automation';
 import type { Plant } from '@/types/plant';
 import type { Services } from '@/types/services';
@@ -30,6 +30,6 @@ export async function setPlanExpiry(
       }),
       target: { plantId: plant.id, screen: 'Automation' },
     },
-    getReminderTime(expiry, clock.now(), plant.timeZone),
+    getExpiryReminderTime(expiry, clock.now(), plant.timeZone),
   );
 }

@@ -1,5 +1,5 @@
 import { activityRepository } from '@/database/activityRepository';
-import { isExportLeftToOwner } from '@/domain/automation/isExportLeftToOwner';
+import { isExportOwnerControlled } from '@/domain/automation/isExportOwnerControlled';
 import type { SendWrite } from '@/operations/control/writeQueue';
 import type { AutomationRecords } from '@/types/automation';
 import type { PlantControls } from '@/types/control';
@@ -14,7 +14,7 @@ function sendExportChange(send: SendWrite, isOn: boolean): Promise<void> {
   });
 }
 
-/** True while a rule's block is in force or on its way, and not the owner's. */
+/** True while a rule's block is in force or pending, and the owner has not replaced it. */
 export function hasSolarExportBlock({
   blocks,
   pendingWrites,
@@ -48,7 +48,7 @@ export async function applySolarExportBlock(
   const activity = await activityRepository.get(database, records.plant.id);
   if (
     records.controls?.state.overrides.exportOn &&
-    !isExportLeftToOwner(records, activity ?? [], clock.now())
+    !isExportOwnerControlled(records, activity ?? [], clock.now())
   ) {
     await sendExportChange(send, false);
   }

@@ -2,7 +2,10 @@ import { listPlants } from '@/database/plantRepository';
 import { runInWriteQueue } from '@/operations/control/writeQueue';
 import type { Services } from '@/types/services';
 
-import { patchSettings, readAutomationRecords } from './automationRecords';
+import {
+  patchAutomationSettings,
+  readAutomationRecords,
+} from './automationRecords';
 import { cancelObsoleteReminder } from './checkOwnership';
 import { reportProEnded } from './reportProblems';
 import {
@@ -32,7 +35,7 @@ async function stopPlantAutomation(
 ): Promise<void> {
   const { plant, settings } = await readAutomationRecords(services, plantId);
   if (settings.isEnabled) {
-    await patchSettings(services, plantId, { isEnabled: false });
+    await patchAutomationSettings(services, plantId, { isEnabled: false });
     await reportProEnded(services, plant);
   }
   await cleanUpAutomation(services, plantId);

@@ -27,7 +27,7 @@ const PLANT_REFRESH_INTERVAL_MS = DAY_MS;
 /** Never rejects, so that one step's failure skips no other. */
 type RunStep = (step: Promise<unknown>) => Promise<void>;
 
-function isSecureStorageOpen(services: Services): Promise<boolean> {
+function isSecureStorageUnlocked(services: Services): Promise<boolean> {
   return readSecret(services, 'accessToken').then(
     () => true,
     () => false,
@@ -116,7 +116,7 @@ export function runPeriodicCheck(services: Services): Promise<void> {
     await runStep(refreshEntitlement(services));
     if (
       (await hasActiveSession(services)) &&
-      (await isSecureStorageOpen(services))
+      (await isSecureStorageUnlocked(services))
     ) {
       await checkAccount(services, runStep);
     }

@@ -3,8 +3,8 @@ import { isUnsettled } from '@/domain/control/unsettledWrites';
 import type { Services } from '@/types/services';
 
 /**
- * True while a write may still land and bring back an earlier table. A toggle
- * counts too, because its write carries the whole table.
+ * True while a write may still be applied and restore an earlier table. A
+ * toggle counts too, because its write contains the whole table.
  */
 export async function hasUnsettledWrite(
   { database, clock }: Services,

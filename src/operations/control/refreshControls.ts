@@ -24,7 +24,7 @@ export function refreshControls(
     );
     const now = clock.now();
     const stored = await controlsRepository.get(database, plantId);
-    // The log goes first: a process that ends here repeats it at the next read.
+    // The activity log is updated first, so the next read repeats an interrupted update.
     for (const write of stored?.pendingWrites ?? []) {
       if (isWriteApplied(write, state)) {
         await setActivityOutcome(services, plantId, write, 'confirmed');

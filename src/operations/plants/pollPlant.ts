@@ -4,7 +4,7 @@ import type { Services } from '@/types/services';
 
 import { refreshSnapshot } from './refreshSnapshot';
 
-/** The dashboard's poll: stores a reading and passes it on. */
+/** The dashboard's poll: stores a reading, and updates the alerts and the widget. */
 export async function pollPlant(
   services: Services,
   plantId: string,

@@ -7,7 +7,7 @@ import type { Rule } from '@/types/rule';
 import type { Services } from '@/types/services';
 import { AppError } from '@/utils/AppError';
 
-/** Resolves once the rules are stored, while the new plan is still on its way. */
+/** Resolves once the rules are stored, without waiting for the new plan. */
 async function updateRules(
   services: Services,
   plantId: string,

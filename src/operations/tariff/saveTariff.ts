@@ -67,7 +67,7 @@ async function linkSupplierAccount(
   return { ...input, accountNumber, bands };
 }
 
-/** Resolves once the tariff is stored, while the new plan is still on its way. */
+/** Resolves once the tariff is stored, without waiting for the new plan. */
 export async function saveTariff(
   services: Services,
   plantId: string,

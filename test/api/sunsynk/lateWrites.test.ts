@@ -8,7 +8,7 @@ import { createOwnerSlots } from '../../support/sunsynk/slotFixtures';
 const EDITED_SLOTS = createOwnerSlots({ 3: { start: '06:00', powerW: 900 } });
 
 describe.each(OVERRIDE_KINDS)('late and lost writes of %s', kind => {
-  it('restores a block that landed hours late', async () => {
+  it('restores a block that was applied hours late', async () => {
     const { client, server, fakes } = await createSunsynkContext();
     server.setWriteBehavior({ delayMs: 3 * HOUR_MS });
     await client.writeOverride({ kind, isOn: false });
@@ -46,7 +46,7 @@ describe.each(OVERRIDE_KINDS)('late and lost writes of %s', kind => {
     expect(server.getSettings()).toEqual(createSettings());
   });
 
-  it('undoes a block that is still on its way', async () => {
+  it('undoes a block that is still pending', async () => {
     const { client, server, fakes } = await createSunsynkContext();
     server.setWriteBehavior({ delayMs: MINUTE_MS });
     await client.writeOverride({ kind, isOn: false });
@@ -57,7 +57,7 @@ describe.each(OVERRIDE_KINDS)('late and lost writes of %s', kind => {
     expect(server.getSettings()).toEqual(createSettings());
   });
 
-  it('has the baseline of a block that a later write overtook', async () => {
+  it('has the baseline of a block that a later write superseded', async () => {
     const { client, server, fakes } = await createSunsynkContext();
     server.setWriteBehavior({ delayMs: 5 * MINUTE_MS });
     await client.writeOverride({ kind, isOn: false });
@@ -75,7 +75,7 @@ describe.each(OVERRIDE_KINDS)('late and lost writes of %s', kind => {
   });
 });
 
-describe('a table that has not landed', () => {
+describe('a table that has not been applied', () => {
   it('is carried by a toggle within the confirmation timeout', async () => {
     const { client, server, fakes } = await createSunsynkContext();
     server.setWriteBehavior({ delayMs: MINUTE_MS });

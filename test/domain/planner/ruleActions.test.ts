@@ -199,7 +199,7 @@ describe('priority', () => {
     ]);
   });
 
-  it('follows `order`, not the position in the array', () => {
+  it('follows `order`, not the array index', () => {
     expect(
       getSlotWithRules('13:00', [{ ...sell, order: 2 }, { order: 1 }])
         .gridCharge,

@@ -76,7 +76,7 @@ describe('restoring', () => {
     expect((await readRecords()).manualSchedule?.slots).toEqual(TABLE_A);
   });
 
-  it('outlasts a plan that is still on its way', async () => {
+  it('outlasts a plan that is still pending', async () => {
     const { services, fakes, getInverter } = await setUpWithCloud({
       writeDelayMs: 3 * MINUTE_MS,
     });
@@ -142,7 +142,7 @@ describe('when the owner saves a table', () => {
     expect(listFiredTitles()).toEqual([]);
   });
 
-  it('pauses while the save is still on its way', async () => {
+  it('pauses while the save is still pending', async () => {
     const { services, fakes, readStatus } = await setUpAutomation();
     fakes.clock.advance(MINUTE_MS);
     fakes.cloud.setState({ writeDelayMs: 3 * MINUTE_MS });
@@ -163,7 +163,7 @@ describe('when the owner saves a table', () => {
 });
 
 describe('the app’s own write', () => {
-  it('counts as applied when it lands after 3 minutes', async () => {
+  it('counts as applied when it appears after 3 minutes', async () => {
     const { fakes, checkAt, readStatus, listFiredTitles } =
       await setUpWithCloud({ writeDelayMs: 3 * MINUTE_MS });
 
@@ -174,7 +174,7 @@ describe('the app’s own write', () => {
     expect(listFiredTitles()).toEqual([]);
   });
 
-  it('counts as applied when it lands after a restart', async () => {
+  it('counts as applied when it appears after a restart', async () => {
     const { restart } = await setUpWithCloud({ writeDelayMs: 2 * HOUR_MS });
     const { checkAt, readStatus } = createAutomationDriver(await restart());
 

@@ -45,7 +45,7 @@ export function createSettingsService(clock: Clock) {
   let behavior = HEALTHY_WRITES;
   let queue: QueuedWrite[] = [];
 
-  /** Writes land in the order of their due times, so one can overtake another. */
+  /** Writes are applied by due time, which can differ from the order of sending. */
   function applyDueWrites() {
     const dueWrites = queue.filter(write => write.appliesAt <= clock.now());
     queue = queue.filter(write => !dueWrites.includes(write));

@@ -14,10 +14,10 @@ import { parseSettings } from '../settings/parseSettings';
 import type { WireSettings } from '../settings/settingsApi';
 import { postSettings, readSettings } from '../settings/settingsApi';
 import { recordRead } from './systemModeHistory';
-import { canStillLand } from './timing';
+import { canStillBeApplied } from './timing';
 
 /** The controlled inverter after a fresh read of its settings. */
-export interface OpenInverter {
+export interface InverterHandle {
   serial: string;
   settings: InverterSettings;
   ratedPowerW: number;
@@ -29,8 +29,8 @@ export interface OpenInverter {
 }
 
 /**
- * Any current above 0 is the owner's. The baseline ends once no write can land,
- * unless the inverter may hold the app's own block.
+ * A `currentA` above 0 is the owner's, and replaces the stored one. The baseline
+ * is dropped once the app's block is released and no write can still be applied.
  */
 function updateChargeBaseline(
   baseline: ChargeBaseline | undefined,
@@ -41,8 +41,8 @@ function updateChargeBaseline(
     return undefined;
   }
   const isOn = currentA !== 0;
-  const isLifted = isOn || (baseline.isRelease && baseline.wasLastOn);
-  if (isLifted && !canStillLand(baseline.sentAt, now)) {
+  const isReleased = isOn || (baseline.isRelease && baseline.wasLastOn);
+  if (isReleased && !canStillBeApplied(baseline.sentAt, now)) {
     return undefined;
   }
   return {
@@ -66,7 +66,7 @@ function isRefusal(error: unknown): boolean {
 async function openInverter(
   { api, clock, database, inverterCache }: SessionContext,
   { plant, profile }: PlantTarget,
-): Promise<OpenInverter | undefined> {
+): Promise<InverterHandle | undefined> {
   const serial = profile.controlledSerial;
   const [wire, ratedPowerW] = await Promise.all([
     readSettings(api, serial),
@@ -122,7 +122,7 @@ async function openInverter(
 export function runWithInverter<Result>(
   context: SessionContext,
   target: PlantTarget,
-  task: (inverter: OpenInverter | undefined) => Promise<Result> | Result,
+  task: (inverter: InverterHandle | undefined) => Promise<Result> | Result,
 ): Promise<Result> {
   return context.database.runExclusive(`sunsynk:${target.plant.id}`, async () =>
     task(await openInverter(context, target)),

@@ -23,7 +23,7 @@ export function getInverterValues(
 }
 
 /** True when the app itself saved values that block, such as 0 W in each slot. */
-function isBlockingByChoice(
+function isBlockingByOwnerValues(
   source: SystemModeState | undefined,
   kind: SystemModeOverride,
 ): boolean {
@@ -57,7 +57,7 @@ export function deriveState(
       }
     } else if (
       isBlocking(inverterValues) &&
-      !isBlockingByChoice(source, kind)
+      !isBlockingByOwnerValues(source, kind)
     ) {
       blockedKinds.push(kind);
       missingKinds.push(kind);
@@ -67,7 +67,10 @@ export function deriveState(
 }
 
 /** Turning the timer on activates the whole table, so the owner must agree. */
-function requireTimer(values: SystemMode, enableTimer = false): SystemMode {
+function applyTimerConsent(
+  values: SystemMode,
+  enableTimer = false,
+): SystemMode {
   if (!values.isTimerOn && !enableTimer) {
     throw new AppError('timerOff', 'enableTimer is required: the timer is off');
   }
@@ -78,7 +81,7 @@ export function applyScheduleChange(
   intent: OwnerIntent,
   { slots, enableTimer }: ScheduleChange,
 ): OwnerIntent {
-  const ownerValues = requireTimer(intent.ownerValues, enableTimer);
+  const ownerValues = applyTimerConsent(intent.ownerValues, enableTimer);
   return { ...intent, ownerValues: { ...ownerValues, slots } };
 }
 
@@ -91,7 +94,7 @@ export function applyOverrideChange(
   const { isBlocking, applyDefaults } = OVERRIDE_MAPPINGS[kind];
   let { ownerValues } = intent;
   if (enableTimer || (kind === 'discharge' && !isOn)) {
-    ownerValues = requireTimer(ownerValues, enableTimer);
+    ownerValues = applyTimerConsent(ownerValues, enableTimer);
   }
   const otherKinds = intent.blockedKinds.filter(other => other !== kind);
   if (!isOn) {

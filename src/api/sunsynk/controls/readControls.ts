@@ -4,7 +4,7 @@ import type { PlantTarget } from '@/types/inverterCloud';
 
 import type { SessionContext } from '../context';
 import { WORK_MODES } from '../settings/systemMode';
-import type { OpenInverter } from './openInverter';
+import type { InverterHandle } from './openInverter';
 import { runWithInverter } from './openInverter';
 
 const WORK_MODE_NAMES: Record<number, WorkMode> = {
@@ -29,7 +29,7 @@ const UNSUPPORTED_STATE: ControlState = {
 };
 
 /** The cloud reveals a view-only account only by refusing a write. */
-function getControlState(inverter: OpenInverter): ControlState {
+function getControlState(inverter: InverterHandle): ControlState {
   const { settings, history, chargeBaseline, ratedPowerW } = inverter;
   const { ownerValues, blockedKinds, missingKinds } = history.observed;
   const chargeOn = settings.chargeCurrentA !== 0;

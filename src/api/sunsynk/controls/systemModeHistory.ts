@@ -8,37 +8,37 @@ import type { Timestamp } from '@/types/time';
 
 import { countDifferences } from '../settings/systemMode';
 import { deriveState } from './ownerIntent';
-import { canStillLand, CONFIRMATION_TIMEOUT_MS } from './timing';
+import { canStillBeApplied, CONFIRMATION_TIMEOUT_MS } from './timing';
 
 /**
- * Decides which stored state a read shows. A write can land late, in part or
- * never, so it is the closest of the last read and the pending writes.
+ * Decides which stored state a read shows. A write can be applied late, in part
+ * or never, so it is the closest of the last read and the pending writes.
  */
 function matchRead(
   history: SystemModeHistory,
   values: SystemMode,
   now: Timestamp,
-): { source?: SystemModeState; landedCount: number } {
+): { source?: SystemModeState; appliedCount: number } {
   const getDistance = (state: SystemModeState): number =>
     countDifferences(state.inverterValues, values);
   const candidates = [history.observed, ...history.pendingWrites];
   const distances = candidates.map(getDistance);
   const minDistance = Math.min(...distances);
 
-  // An overtaken write may have landed at any time since the last read.
+  // A superseded write may have been applied at any time since the last read.
   const pastWrite = history.pastWrites.findLast(
     write =>
       getDistance(write) === 0 &&
-      (!write.wasShown || canStillLand(write.sentAt, now)),
+      (!write.wasShown || canStillBeApplied(write.sentAt, now)),
   );
   if (minDistance > 0 && pastWrite) {
-    return { source: pastWrite, landedCount: 0 };
+    return { source: pastWrite, appliedCount: 0 };
   }
   // Of several equal states, the newest has the owner's latest values, but only
-  // the oldest proves anything: the writes after it may still be on their way.
+  // the oldest is known to be applied: the later writes may still be pending.
   return {
     source: candidates[distances.lastIndexOf(minDistance)],
-    landedCount: distances.indexOf(minDistance),
+    appliedCount: distances.indexOf(minDistance),
   };
 }
 
@@ -51,17 +51,17 @@ export function recordRead(
     const observed = deriveState(values, undefined);
     return { observed, pendingWrites: [], pastWrites: [] };
   }
-  const { source, landedCount } = matchRead(history, values, now);
+  const { source, appliedCount } = matchRead(history, values, now);
   const isRecent = ({ sentAt }: SystemModeWrite): boolean =>
-    canStillLand(sentAt, now);
+    canStillBeApplied(sentAt, now);
   return {
     observed: deriveState(values, source),
-    pendingWrites: history.pendingWrites.slice(landedCount).filter(isRecent),
+    pendingWrites: history.pendingWrites.slice(appliedCount).filter(isRecent),
     pastWrites: [
       ...history.pastWrites,
-      ...history.pendingWrites.slice(0, landedCount).map((write, index) => ({
+      ...history.pendingWrites.slice(0, appliedCount).map((write, index) => ({
         ...write,
-        wasShown: index === landedCount - 1,
+        wasShown: index === appliedCount - 1,
       })),
     ].filter(isRecent),
   };
@@ -69,7 +69,7 @@ export function recordRead(
 
 /**
  * Returns the state that the next write builds on, so that it does not revert
- * a write that is on its way. A write that has missed its confirmation was
+ * a pending write. A write that has missed its confirmation was
  * reported as failed, so it is not sent again.
  */
 export function getExpectedState(

@@ -3,7 +3,7 @@ import { AppError } from '@/utils/AppError';
 
 import type { SessionContext } from '../context';
 import { BATTERY_KEYS, createGroupBody } from '../settings/settingGroups';
-import type { OpenInverter } from './openInverter';
+import type { InverterHandle } from './openInverter';
 
 function getAgreedCurrentA({ consent }: OverrideChange): number {
   const currentA = consent?.chargeCurrentA ?? 0;
@@ -18,14 +18,14 @@ function getAgreedCurrentA({ consent }: OverrideChange): number {
 
 export async function writeChargeCurrent(
   { clock }: SessionContext,
-  inverter: OpenInverter,
+  inverter: InverterHandle,
   change: OverrideChange,
 ): Promise<void> {
   const { chargeBaseline, settings } = inverter;
   if (settings.chargeCurrentA === undefined) {
     throw new AppError('writeRefused', 'batteryMaxCurrentCharge is absent');
   }
-  // With a baseline, an earlier write may still be on its way and must be undone.
+  // With a baseline, an earlier write may still be pending and must be undone.
   const isCurrentlyOn = settings.chargeCurrentA !== 0;
   if (change.isOn === isCurrentlyOn && !chargeBaseline) {
     return;

@@ -7,7 +7,7 @@ import { AppError } from '@/utils/AppError';
 
 import type { SessionContext } from '../context';
 import { SLOT_INDEXES } from '../settings/settingGroups';
-import type { OpenInverter } from './openInverter';
+import type { InverterHandle } from './openInverter';
 import { runWithInverter } from './openInverter';
 import { applyOverrideChange, applyScheduleChange } from './ownerIntent';
 import { writeChargeCurrent } from './writeChargeCurrent';
@@ -16,7 +16,7 @@ import { writeSystemMode } from './writeSystemMode';
 function runWrite(
   context: SessionContext,
   target: PlantTarget,
-  write: (inverter: OpenInverter) => Promise<void>,
+  write: (inverter: InverterHandle) => Promise<void>,
 ): Promise<void> {
   return runWithInverter(context, target, inverter => {
     if (!inverter) {

@@ -4,7 +4,7 @@ import type { SessionContext } from '../context';
 import { readGridPower } from '../readings/grid';
 import { createGroupBody, SYSTEM_MODE_KEYS } from '../settings/settingGroups';
 import { getChangedValues, WORK_MODES } from '../settings/systemMode';
-import type { OpenInverter } from './openInverter';
+import type { InverterHandle } from './openInverter';
 import { getInverterValues } from './ownerIntent';
 import { getExpectedState } from './systemModeHistory';
 
@@ -29,7 +29,7 @@ async function findSafeWorkMode(
 
 export async function writeSystemMode(
   context: SessionContext,
-  inverter: OpenInverter,
+  inverter: InverterHandle,
   changeIntent: (intent: OwnerIntent) => OwnerIntent,
 ): Promise<void> {
   const { serial, settings, history } = inverter;

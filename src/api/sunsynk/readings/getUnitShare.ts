@@ -22,7 +22,7 @@ function isMirror({ battery, role }: UnitValues): boolean {
 
 /**
  * A slave's figure for a shared battery can be wrong, so the master's BMS
- * stands for the whole bank. Without a BMS, each unit's own figure counts.
+ * measures the whole bank. Without a BMS, each unit's own figure counts.
  */
 function getBatteryShareW(unit: UnitValues, units: UnitValues[]): number {
   const lacksBms = units.some(
@@ -49,7 +49,7 @@ function getGridShareW(unit: UnitValues, units: UnitValues[]): number {
 }
 
 /**
- * Returns the part of the plant's flow that `unit` stands for, so that the
+ * Returns the part of the plant's flow attributed to `unit`, so that the
  * shares of `units` can be summed. An offline unit repeats its last values, so
  * it does not report the meter for a unit that is online.
  */

@@ -3,7 +3,7 @@ import type { Timestamp } from '@/types/time';
 import { DAY_MS } from '@/utils/duration';
 
 /** When to remind the owner that a toggle is off. Undefined for no reminder. */
-export function getReminderTime(
+export function getOverrideReminderTime(
   { blocks, state }: PlantControls,
   kind: OverrideKind,
 ): Timestamp | undefined {

@@ -4,7 +4,7 @@ import type { Timestamp } from '@/types/time';
 import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
 import { wrapMinuteOfDay } from '@/utils/clockTime';
 
-import { listRulesAtMinute } from '../planner/layers';
+import { listRulesAtClockMinute } from '../planner/layers';
 import { isSolarBlockRule } from '../rules/listPhoneDependencies';
 import { listRuleWindows } from '../rules/ruleWindow';
 
@@ -19,16 +19,16 @@ function getBlockStart(
 ): Timestamp {
   const minute = toClockMinute(now, plant.timeZone);
   const elapsedMinutes = listRuleWindows(rules.filter(isSolarBlockRule))
-    .filter(window => listRulesAtMinute([window], minute).length > 0)
+    .filter(window => listRulesAtClockMinute([window], minute).length > 0)
     .map(({ startMinute }) => wrapMinuteOfDay(minute - startMinute));
   return toTimestamp(minute - Math.max(0, ...elapsedMinutes), plant.timeZone);
 }
 
 /**
- * A toggle outranks a rule. True while the owner's change to Export is on its
- * way, and for the rest of a window in which the owner lifted the rule's block.
+ * A toggle outranks a rule. True while the owner's change to Export is
+ * pending, and for the rest of a window in which the owner released the rule's block.
  */
-export function isExportLeftToOwner(
+export function isExportOwnerControlled(
   records: AutomationRecords,
   activity: ActivityEntry[],
   now: Timestamp,
@@ -43,8 +43,8 @@ export function isExportLeftToOwner(
       entry.outcome === 'confirmed' &&
       entry.sentAt >= blockStart,
   );
-  const isLifted =
+  const isReleased =
     latestWrite?.source === 'owner' &&
     earlierWrites.some(write => write.source === 'rule');
-  return isOwnerWriting || isLifted;
+  return isOwnerWriting || isReleased;
 }

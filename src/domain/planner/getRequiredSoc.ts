@@ -7,7 +7,7 @@ import type { TypicalDay } from './typicalDay';
  * wherever importing costs more than `priceP`. Surplus solar refills the
  * battery on the way.
  */
-export function getNeededSoc(
+export function getRequiredSoc(
   { battery }: TypicalDay,
   periods: Period[],
   priceP: number,

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/utils/duration';
 const CLEARED_COOLDOWN_MS = HOUR_MS;
 const ONGOING_COOLDOWN_MS = 12 * HOUR_MS;
 
-export function isCooldownOver(
+export function hasCooldownElapsed(
   cooldown: AlertCooldown | undefined,
   now: Timestamp,
 ): boolean {

@@ -11,7 +11,7 @@ import { createFakeStore, waitForState } from './createFakeStore';
 const DEFAULT_BUMP_PRICE_P = 7;
 
 /** `hang` waits until another fault, or `none`, is set. */
-export type SupplierFault = 'none' | 'unreachable' | 'rejected' | 'hang';
+type SupplierFault = 'none' | 'unreachable' | 'rejected' | 'hang';
 
 interface FakeTariffFeedState {
   fault: SupplierFault;

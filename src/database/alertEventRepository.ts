@@ -3,7 +3,7 @@ import type { Database } from '@/types/database';
 
 export const ALERT_EVENT_RECORD_TYPE = 'alertEvent';
 
-export const MAX_ALERT_EVENT_COUNT = 1000;
+const MAX_ALERT_EVENT_COUNT = 1000;
 
 const NEWEST_FIRST = 'ORDER BY at DESC, rowid DESC';
 

@@ -11,7 +11,7 @@ import { usePlant } from './usePlant';
 import { usePreference } from './usePreference';
 import { useServices } from './useServices';
 
-export interface Formatters {
+interface Formatters {
   formatPower: (powerW: number) => string;
   getPowerQuantity: (powerW: number) => Quantity;
   formatTime: (at: Timestamp) => string;

@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
-export interface NotificationPermissionView {
+interface NotificationPermissionView {
   /** Undefined while loading. */
   permission: NotificationPermission | undefined;
   /** Returns at once, and asks only while the owner has not answered. */

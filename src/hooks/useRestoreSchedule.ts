@@ -7,7 +7,7 @@ import { showToast } from '@/utils/showToast';
 import { useOperation } from './useOperation';
 import { usePlant } from './usePlant';
 
-export interface ScheduleRestore {
+interface ScheduleRestore {
   restore: () => void;
   /** True whichever screen started it. */
   isRestoring: boolean;

@@ -3,7 +3,7 @@ import { controlsRepository } from '@/database/controlsRepository';
 import { useIsOffline } from './useIsOffline';
 import { usePlantRecord } from './useRecord';
 
-export type WriteRestriction = 'offline' | 'viewOnly' | 'unsupported';
+type WriteRestriction = 'offline' | 'viewOnly' | 'unsupported';
 
 /** Why the active plant cannot be written to. `RestrictionNotice` explains it. */
 export function useWriteRestriction(): WriteRestriction | undefined {

@@ -2,7 +2,7 @@ import type { ClockTime } from '@/types/time';
 
 import { MINUTES_PER_DAY, toMinuteOfDay } from './clockTime';
 
-export interface DaySegment {
+interface DaySegment {
   startMinute: number;
   minuteCount: number;
 }

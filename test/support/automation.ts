@@ -26,7 +26,7 @@ export const NIGHT_BANDS: Band[] = [
 ];
 
 /** A Wednesday on GMT, so that the plant's clock equals UTC. */
-export const WINTER_NOON = '2026-11-18T12:00:00Z';
+const WINTER_NOON = '2026-11-18T12:00:00Z';
 
 export interface AutomationSetup {
   /** Defaults to `NIGHT_BANDS`. Empty leaves the plant without a tariff. */

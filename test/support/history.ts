@@ -21,7 +21,7 @@ const HALF_HOUR = {
   dischargeKwh: 0.2,
 };
 
-export const FLAT_BAND: Band = {
+const FLAT_BAND: Band = {
   start: '00:00',
   end: '00:00',
   importP: 20,

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/utils/duration';
 
 const MAX_AGE_MS = 15 * MINUTE_MS;
 
-export interface AlertCondition {
+interface AlertCondition {
   alert: SnapshotAlert;
   isMet: boolean;
 }

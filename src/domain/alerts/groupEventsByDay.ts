@@ -2,7 +2,7 @@ import type { AlertEvent } from '@/types/alert';
 import type { CalendarDate } from '@/types/time';
 import { getCalendarDate, getDayRange } from '@/utils/plantTime';
 
-export interface AlertDay {
+interface AlertDay {
   date: CalendarDate;
   events: AlertEvent[];
 }

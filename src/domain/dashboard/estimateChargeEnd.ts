@@ -9,7 +9,7 @@ import { getFlowDirection } from './getFlowDirection';
 /** Beyond this, the present power says too little about the end of a charge. */
 const MAX_ESTIMATE_HOURS = 6;
 
-export interface ChargeEnd {
+interface ChargeEnd {
   targetSoc: number;
   at: Timestamp;
 }

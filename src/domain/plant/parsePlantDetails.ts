@@ -25,7 +25,7 @@ export const DETAIL_RULES: Record<DetailField, DetailRule> = {
 
 const DETAIL_FIELDS = Object.keys(DETAIL_RULES) as DetailField[];
 
-export interface ParsedDetails {
+interface ParsedDetails {
   details: PlantDetails;
   faults: Partial<Record<DetailField, DetailFault>>;
 }

@@ -3,7 +3,7 @@ import type { ControlState } from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { toMinuteOfDay } from '@/utils/clockTime';
 
-export type ScheduleWarning =
+type ScheduleWarning =
   | 'sellingFirst'
   | 'voltageControlled'
   | 'gridChargeDisabled'

@@ -1,10 +1,10 @@
 import type { Band, TimeBasis, BandTimes } from '@/types/tariff';
 import { toClockTime, toMinuteOfDay } from '@/utils/clockTime';
 
-export type RateName = 'cheap' | 'standard' | 'peak';
+type RateName = 'cheap' | 'standard' | 'peak';
 
 /** The bands of a tariff that share one import price. */
-export interface Rate {
+interface Rate {
   name: RateName;
   importP: number;
   bands: Band[];

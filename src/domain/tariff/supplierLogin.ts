@@ -5,7 +5,7 @@ import { listFieldIssues } from '@/utils/listFieldIssues';
 
 export type SupplierLogin = Omit<SupplierAccount, 'supplierCode'>;
 
-export interface SupplierLoginIssue {
+interface SupplierLoginIssue {
   field: keyof SupplierLogin;
   cause: 'required' | 'tooLong';
 }

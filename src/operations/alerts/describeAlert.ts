@@ -6,7 +6,7 @@ import type { PowerUnit } from '@/types/preferences';
 import type { Services } from '@/types/services';
 import { formatPower } from '@/utils/format';
 
-export interface AlertText {
+interface AlertText {
   title: string;
   message: string;
 }

@@ -2,8 +2,7 @@ import type { Tokens } from '@/types/account';
 import type { Services } from '@/types/services';
 import { AppError } from '@/utils/AppError';
 
-export type SecretKey =
-  'accessToken' | 'refreshToken' | `supplierKey.${string}`;
+type SecretKey = 'accessToken' | 'refreshToken' | `supplierKey.${string}`;
 
 async function accessSecureStorage<Result>(
   key: SecretKey,

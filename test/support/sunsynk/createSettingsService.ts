@@ -7,7 +7,7 @@ import type { Settings } from './settingsFixtures';
 import { listWriteGroups } from './settingsFixtures';
 
 /** How the server treats the writes that it receives from now on. */
-export interface WriteBehavior {
+interface WriteBehavior {
   /** `lost` is acknowledged and never applied. */
   outcome: 'applied' | 'lost' | 'refused' | 'notPermitted';
   delayMs: number;

@@ -15,7 +15,7 @@ import type { Settings } from './settingsFixtures';
  * `hang` never reaches the server. `lostReply` does, and then hangs.
  * `disconnect` fails at once. A reply replaces the server's own.
  */
-export type Fault = Reply | 'hang' | 'lostReply' | 'disconnect';
+type Fault = Reply | 'hang' | 'lostReply' | 'disconnect';
 
 type GetFault = (request: ServerRequest) => Fault | undefined;
 
@@ -123,8 +123,6 @@ export function createSunsynkServer(
     },
   };
 }
-
-export type SunsynkServer = ReturnType<typeof createSunsynkServer>;
 
 /** Limits `fault` to the requests whose path contains `pathPart`. */
 export function limitToPath(pathPart: string, fault: Fault): GetFault {

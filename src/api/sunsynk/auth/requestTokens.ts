@@ -30,7 +30,7 @@ const tokenSchema = object({
   expires_in: optionalNumber().required(),
 }).required();
 
-export interface AuthContext {
+interface AuthContext {
   transport: Transport;
   clock: Clock;
   getRandomValues: GetRandomValues;

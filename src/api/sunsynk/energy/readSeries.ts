@@ -20,7 +20,7 @@ export interface SeriesRecord {
   value: number;
 }
 
-export interface ChartRequest<Name> {
+interface ChartRequest<Name> {
   plantId: string;
   period: 'day' | 'month';
   date: string;

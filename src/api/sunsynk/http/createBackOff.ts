@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@/utils/duration';
 const FIRST_DELAY_MS = 30 * SECOND_MS;
 const MAX_DELAY_MS = 15 * MINUTE_MS;
 
-export interface BackOff {
+interface BackOff {
   isActive(): boolean;
   /** `retryAfter` is the response header. Without it, each delay doubles. */
   start(retryAfter: string | null): void;

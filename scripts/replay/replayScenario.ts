@@ -1,7 +1,6 @@
-import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
-import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 
+import { ALL_OVERRIDES_ON } from '@/domain/control/overrides';
 import { createConservativeForecast } from '@/domain/forecast/createForecast';
 import { HISTORY_DAY_COUNT } from '@/domain/forecast/getClearSkyIndex';
 import { createPlan } from '@/domain/planner/createPlan';
@@ -16,6 +15,7 @@ import type { ScheduleSlot } from '@/types/schedule';
 import type { Timestamp } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { DAY_MS } from '@/utils/duration';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import {
   getCalendarDate,
   getDayRange,

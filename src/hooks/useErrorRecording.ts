@@ -1,8 +1,8 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { recordError } from '@/operations/pro/recordError';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { useServices } from './useServices';
 

@@ -1,9 +1,9 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { setOverride } from '@/operations/control/setOverride';
 import { recordSuccessfulSave } from '@/operations/pro/recordSuccessfulSave';
 import type { OverrideChange } from '@/types/control';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { useNotificationPermission } from './useNotificationPermission';
 import { useOperation } from './useOperation';

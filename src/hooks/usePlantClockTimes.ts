@@ -1,5 +1,5 @@
 import { toPlantClock } from '@/domain/tariff/rates';
-import type { TimeBasis, BandTimes } from '@/types/tariff';
+import type { BandTimes, TimeBasis } from '@/types/tariff';
 import { getUtcOffsetMinutes } from '@/utils/plantTime';
 
 import { useNow } from './useNow';

@@ -1,4 +1,3 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import type { QueryFilters } from '@tanstack/react-query';
 import {
   focusManager,
@@ -7,6 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
 import { useServices } from './useServices';

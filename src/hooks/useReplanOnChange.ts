@@ -1,9 +1,9 @@
-import { readPlanInputKey } from '@/operations/automation/readPlanInputKey';
 import { useEffect, useRef } from 'react';
 
 import { controlsRepository } from '@/database/controlsRepository';
 import { correctionRepository } from '@/database/correctionRepository';
 import { entitlementRepository } from '@/database/entitlementRepository';
+import { readPlanInputKey } from '@/operations/automation/readPlanInputKey';
 import { replan } from '@/operations/automation/replan';
 
 import { useDatabaseQuery } from './useDatabaseQuery';

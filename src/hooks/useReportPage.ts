@@ -1,7 +1,7 @@
-import type { ReportPage } from '@/operations/reports/readReportPage';
-import { readReportPage } from '@/operations/reports/readReportPage';
 import { DAILY_STAT_RECORD_TYPE } from '@/database/dailyStatRepository';
 import { listPageMonths } from '@/domain/reports/reportMonths';
+import type { ReportPage } from '@/operations/reports/readReportPage';
+import { readReportPage } from '@/operations/reports/readReportPage';
 import { syncReportList } from '@/operations/reports/syncReports';
 import type { CalendarMonth } from '@/types/time';
 

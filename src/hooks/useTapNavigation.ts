@@ -1,9 +1,9 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 
 import { resolveTapTarget } from '@/operations/alerts/resolveTapTarget';
 import type { NotificationTarget } from '@/types/notification';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { ActivePlantContext } from './usePlant';
 import { useServices } from './useServices';

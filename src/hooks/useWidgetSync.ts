@@ -1,8 +1,8 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { useEffect } from 'react';
 
 import { accountRepository } from '@/database/accountRepository';
 import { updateWidget } from '@/operations/widget/updateWidget';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { usePreference } from './usePreference';
 import { useAppRecord } from './useRecord';

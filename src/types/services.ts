@@ -1,7 +1,7 @@
-import type { RunExclusive } from './runExclusive';
 import type { Adapters } from './adapters';
 import type { Database } from './database';
 import type { Preferences } from './preferences';
+import type { RunExclusive } from './runExclusive';
 
 /** The first parameter of every operation. */
 export interface Services extends Adapters {

@@ -1,8 +1,8 @@
-import { MINUTES_PER_DAY } from './clockTime';
 import moment from 'moment';
 
 import type { Timestamp } from '@/types/time';
 
+import { MINUTES_PER_DAY } from './clockTime';
 import { DAY_MS, MINUTE_MS } from './duration';
 import { getUtcOffsetMinutes } from './plantTime';
 

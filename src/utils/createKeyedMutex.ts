@@ -1,5 +1,6 @@
-import type { RunExclusive } from '@/types/runExclusive';
 import { Mutex } from 'async-mutex';
+
+import type { RunExclusive } from '@/types/runExclusive';
 
 export function createKeyedMutex(): RunExclusive {
   const mutexes = new Map<string, Mutex>();

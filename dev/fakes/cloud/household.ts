@@ -4,7 +4,7 @@ import {
 } from '@/domain/forecast/clearSky';
 import type { Timestamp } from '@/types/time';
 import { MINUTES_PER_HOUR } from '@/utils/clockTime';
-import { DAY_MS, MINUTE_MS, HALF_HOUR_MS } from '@/utils/duration';
+import { DAY_MS, HALF_HOUR_MS, MINUTE_MS } from '@/utils/duration';
 import { sum } from '@/utils/math';
 import { getMinuteOfDay } from '@/utils/plantTime';
 

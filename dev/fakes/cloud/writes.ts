@@ -1,4 +1,3 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { isOverrideOn } from '@/domain/control/overrides';
 import type {
   OverrideChange,
@@ -9,6 +8,7 @@ import type {
 import type { ScheduleSlot } from '@/types/schedule';
 import { AppError } from '@/utils/AppError';
 import { toMinuteOfDay } from '@/utils/clockTime';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 
 import type { WriteFault } from './cloudState';
 import type { FakePlant } from './plants';

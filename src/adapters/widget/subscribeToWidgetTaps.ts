@@ -1,8 +1,8 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { Linking } from 'react-native';
 
 import { parseWidgetUrl } from '@/domain/widget/widgetUrl';
 import type { Unsubscribe } from '@/types/adapters';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 export function subscribeToWidgetTaps(
   listener: (plantId: string) => void,

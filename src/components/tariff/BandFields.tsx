@@ -1,4 +1,3 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import type { BandDraft, BandField } from '@/domain/tariff/bandDraft';
 import type { BandIssue } from '@/types/tariff';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 
 import { PRICE_FIELDS } from './chartLayout';
 import { describeFieldIssue, getBandFieldLabel } from './describeTariff';

@@ -1,4 +1,3 @@
-import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { SPACING } from '@/theme/metrics';
 import type { Band, BandCoverageIssue } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 import { formatPrice } from '@/utils/format';
+import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 import { getMinuteOfDay } from '@/utils/plantTime';
 
 import { PricePlot } from './PricePlot';

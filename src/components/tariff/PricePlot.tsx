@@ -1,4 +1,3 @@
-import { HALF_HOURS_PER_DAY, MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useAppTheme } from '@/theme/themes';
 import type { BandCoverageIssue, HalfHourPrice } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 import { formatPrice } from '@/utils/format';
+import { HALF_HOURS_PER_DAY, MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { clamp } from '@/utils/math';
 
 import type { PriceRun } from './chartLayout';

@@ -1,4 +1,3 @@
-import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -8,6 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';
 import { useAppTheme } from '@/theme/themes';
 import type { Band } from '@/types/tariff';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 
 import { FAINT_BAR_OPACITY } from './PriceBars';
 

@@ -1,6 +1,6 @@
-import { toHalfHourIndex } from '@/utils/halfHours';
 import type { HalfHourPrice } from '@/types/tariff';
 import { toMinuteOfDay } from '@/utils/clockTime';
+import { toHalfHourIndex } from '@/utils/halfHours';
 
 export const PRICE_FIELDS = ['importP', 'exportP'] as const;
 

@@ -7,8 +7,8 @@ import { MAX_PRICE_P, MIN_PRICE_P } from '@/domain/tariff/validateBands';
 import type {
   BandCoverageIssue,
   BandIssue,
-  SupplierTariff,
   BandTimes,
+  SupplierTariff,
 } from '@/types/tariff';
 import { formatPrice } from '@/utils/format';
 

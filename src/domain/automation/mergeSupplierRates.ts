@@ -1,6 +1,6 @@
-import { listBandHalfHours } from '@/domain/tariff/listBandHalfHours';
 import isEqual from 'fast-deep-equal';
 
+import { listBandHalfHours } from '@/domain/tariff/listBandHalfHours';
 import type { Band } from '@/types/tariff';
 
 function listExportPrices(bands: Band[]): number[] {

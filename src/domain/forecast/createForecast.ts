@@ -2,7 +2,7 @@ import type { ForecastRequest } from '@/types/adapters';
 import type { SolarForecast } from '@/types/energy';
 import type { PlantLocation } from '@/types/plant';
 import type { TimeRange } from '@/types/time';
-import { HOUR_MS, HALF_HOUR_MS } from '@/utils/duration';
+import { HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
 
 import { getClearSkyRadiation, getPredictedKwh } from './clearSky';
 import { getClearSkyIndex } from './getClearSkyIndex';

@@ -1,7 +1,7 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { PlanInput, PlanReason } from '@/types/plan';
 import { toClockMinute } from '@/utils/clockMinute';
 import { MINUTE_MS } from '@/utils/duration';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 
 import { SLOT_STEP_MINUTES } from '../schedule/slots';
 import { createDirective } from './directives';

@@ -1,6 +1,6 @@
-import { toHalfHourIndex } from '@/utils/halfHours';
 import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
+import { toHalfHourIndex } from '@/utils/halfHours';
 import { sum } from '@/utils/math';
 
 import { MAX_SOC } from '../schedule/slots';

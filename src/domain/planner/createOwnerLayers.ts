@@ -1,9 +1,12 @@
-import { listEffectiveSlots } from '@/domain/schedule/slots';
+import {
+  getSlotAction,
+  getSlotEnd,
+  listEffectiveSlots,
+} from '@/domain/schedule/slots';
 import type { PlanAction, PlanInput } from '@/types/plan';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { clamp } from '@/utils/math';
 
-import { getSlotAction, getSlotEnd } from '../schedule/slots';
 import { createDailyRange } from './dailyRange';
 import { clampTargetSoc, createDirective } from './directives';
 import type { DailyWindow, Layers } from './types';

@@ -1,7 +1,7 @@
-import { toHalfHourIndex } from '@/utils/halfHours';
 import type { PlanInput } from '@/types/plan';
 import type { TimeRange, Timestamp } from '@/types/time';
 import { DAY_MS, HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
+import { toHalfHourIndex } from '@/utils/halfHours';
 import { getMinuteOfDay } from '@/utils/plantTime';
 
 import { createBandLookup } from '../tariff/prices';

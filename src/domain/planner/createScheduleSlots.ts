@@ -1,7 +1,7 @@
-import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 import type { PlanInput } from '@/types/plan';
 import type { ScheduleSlot } from '@/types/schedule';
 import { MINUTES_PER_DAY, toClockTime } from '@/utils/clockTime';
+import { MINUTES_PER_HALF_HOUR, toHalfHourIndex } from '@/utils/halfHours';
 
 import { SLOT_COUNT } from '../schedule/slots';
 import { isSameSetting } from './directives';

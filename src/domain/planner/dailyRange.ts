@@ -1,10 +1,10 @@
+import type { ClockMinute } from '@/utils/clockMinute';
+import { getSpanMinutes, wrapMinuteOfDay } from '@/utils/clockTime';
 import {
   HALF_HOURS_PER_DAY,
   MINUTES_PER_HALF_HOUR,
   toHalfHourIndex,
 } from '@/utils/halfHours';
-import type { ClockMinute } from '@/utils/clockMinute';
-import { wrapMinuteOfDay, getSpanMinutes } from '@/utils/clockTime';
 
 import type { ClockRange, DailyRange } from './types';
 

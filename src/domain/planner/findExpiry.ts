@@ -4,8 +4,8 @@ import type { ClockMinute } from '@/utils/clockMinute';
 import {
   findNextClockChange,
   toClockMinute,
-  toTimestamp,
   toDayIndex,
+  toTimestamp,
 } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY, wrapMinuteOfDay } from '@/utils/clockTime';
 

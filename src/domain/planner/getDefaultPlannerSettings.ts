@@ -1,8 +1,8 @@
 import { listBandHalfHours } from '@/domain/tariff/listBandHalfHours';
-import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { PlannerSettings } from '@/types/plan';
 import type { ScheduleLimits } from '@/types/schedule';
 import type { Band } from '@/types/tariff';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 
 import { MAX_SOC } from '../schedule/slots';
 

@@ -1,4 +1,3 @@
-import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import type { Overrides } from '@/types/control';
 import type {
   PlanAction,
@@ -9,6 +8,7 @@ import type {
 } from '@/types/plan';
 import { toClockMinute } from '@/utils/clockMinute';
 import { DAY_MS, HALF_HOUR_MS } from '@/utils/duration';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import { sum } from '@/utils/math';
 
 import type { PeriodFactory } from './createPeriodFactory';

@@ -1,8 +1,8 @@
-import { HALF_HOURS_PER_DAY, toHalfHourIndex } from '@/utils/halfHours';
 import type { EnergyInterval } from '@/types/energy';
 import type { PlanInput } from '@/types/plan';
 import { toClockMinute, toDayIndex } from '@/utils/clockMinute';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
+import { HALF_HOURS_PER_DAY, toHalfHourIndex } from '@/utils/halfHours';
 
 import { HISTORY_DAY_COUNT } from '../forecast/getClearSkyIndex';
 

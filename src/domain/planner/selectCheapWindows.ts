@@ -1,5 +1,5 @@
-import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
+import { HALF_HOURS_PER_DAY } from '@/utils/halfHours';
 
 import { MAX_SOC } from '../schedule/slots';
 import {

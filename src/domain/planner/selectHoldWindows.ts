@@ -1,4 +1,5 @@
 import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
+
 import { MAX_SOC } from '../schedule/slots';
 import { canFitWindows, selectLowestCostWindows } from './dailyCost';
 import { createHalfHourRange, listHalfHours } from './dailyRange';

@@ -1,4 +1,5 @@
 import { wrapHalfHour } from '@/utils/halfHours';
+
 import { MAX_SOC } from '../schedule/slots';
 import { canFitWindows, selectLowestCostWindows } from './dailyCost';
 import { createHalfHourRange, getEndMinute, listHalfHours } from './dailyRange';

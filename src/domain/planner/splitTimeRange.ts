@@ -1,6 +1,6 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { TimeRange } from '@/types/time';
 import { MINUTE_MS } from '@/utils/duration';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { getMinuteOfDay } from '@/utils/plantTime';
 
 /** Splits at every half hour of the plant's clock, and at `minutesOfDay`. */

@@ -1,12 +1,12 @@
+import type { PlanInput } from '@/types/plan';
+import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
+import { wrapMinuteOfDay } from '@/utils/clockTime';
+import { HALF_HOUR_MS } from '@/utils/duration';
 import {
   HALF_HOURS_PER_DAY,
   MINUTES_PER_HALF_HOUR,
   toHalfHourIndex,
 } from '@/utils/halfHours';
-import type { PlanInput } from '@/types/plan';
-import { toClockMinute, toTimestamp } from '@/utils/clockMinute';
-import { wrapMinuteOfDay } from '@/utils/clockTime';
-import { HALF_HOUR_MS } from '@/utils/duration';
 
 import { listDayPrices } from '../tariff/prices';
 import type { PeriodFactory } from './createPeriodFactory';

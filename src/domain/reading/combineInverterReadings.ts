@@ -5,7 +5,7 @@ import type {
   LiveReading,
   PowerFlow,
 } from '@/types/reading';
-import { sum, getMean } from '@/utils/math';
+import { getMean, sum } from '@/utils/math';
 
 /** With no known capacity, every inverter's SOC has the same weight. */
 function getWeightedSoc(readings: InverterReading[]): number {

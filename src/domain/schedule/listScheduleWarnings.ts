@@ -1,7 +1,7 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ControlState } from '@/types/control';
 import type { ScheduleSlot } from '@/types/schedule';
 import { toMinuteOfDay } from '@/utils/clockTime';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 
 type ScheduleWarning =
   | 'sellingFirst'

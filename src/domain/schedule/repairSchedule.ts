@@ -1,14 +1,14 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ScheduleLimits, ScheduleSlot } from '@/types/schedule';
-import { toClockTime, toMinuteOfDay, getSpanMinutes } from '@/utils/clockTime';
+import { getSpanMinutes, toClockTime, toMinuteOfDay } from '@/utils/clockTime';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { clamp } from '@/utils/math';
 
 import {
   getSlotEnd,
+  listEffectiveSlots,
   MAX_SOC,
   orderByStart,
   SLOT_COUNT,
-  listEffectiveSlots,
 } from './slots';
 import { getMinTargetSoc, validateSchedule } from './validateSchedule';
 

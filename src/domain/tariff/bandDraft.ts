@@ -1,10 +1,11 @@
-import { listBandHalfHours } from './listBandHalfHours';
-import { MINUTES_PER_HALF_HOUR, wrapHalfHour } from '@/utils/halfHours';
-import type { Band, TimeBasis, BandTimes } from '@/types/tariff';
+import type { Band, BandTimes, TimeBasis } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 import { createId } from '@/utils/createId';
+import { MINUTES_PER_HALF_HOUR, wrapHalfHour } from '@/utils/halfHours';
 import type { ParsedInput } from '@/utils/parseInput';
 import { parseClockTime, parsePrice } from '@/utils/parseInput';
+
+import { listBandHalfHours } from './listBandHalfHours';
 
 export type BandField = 'start' | 'end' | 'importP' | 'exportP';
 

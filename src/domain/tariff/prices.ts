@@ -1,14 +1,15 @@
-import { listBandHalfHours } from './listBandHalfHours';
+import type { Band, HalfHourPrice } from '@/types/tariff';
+import type { Timestamp } from '@/types/time';
+import { toClockTime, wrapMinuteOfDay } from '@/utils/clockTime';
+import { MINUTE_MS } from '@/utils/duration';
 import {
   HALF_HOURS_PER_DAY,
   MINUTES_PER_HALF_HOUR,
   toHalfHourIndex,
 } from '@/utils/halfHours';
-import type { Band, HalfHourPrice } from '@/types/tariff';
-import type { Timestamp } from '@/types/time';
-import { toClockTime, wrapMinuteOfDay } from '@/utils/clockTime';
-import { MINUTE_MS } from '@/utils/duration';
 import { getUtcOffsetMinutes } from '@/utils/plantTime';
+
+import { listBandHalfHours } from './listBandHalfHours';
 
 export function hasUtcBands(bands: Band[]): boolean {
   return bands.some(band => band.timeBasis === 'utc');

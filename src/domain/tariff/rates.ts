@@ -1,4 +1,4 @@
-import type { Band, TimeBasis, BandTimes } from '@/types/tariff';
+import type { Band, BandTimes, TimeBasis } from '@/types/tariff';
 import { toClockTime, toMinuteOfDay } from '@/utils/clockTime';
 
 type RateName = 'cheap' | 'standard' | 'peak';

@@ -1,9 +1,3 @@
-import { listBandHalfHours } from './listBandHalfHours';
-import {
-  HALF_HOURS_PER_DAY,
-  MINUTES_PER_HALF_HOUR,
-  wrapHalfHour,
-} from '@/utils/halfHours';
 import isEqual from 'fast-deep-equal';
 import { number, object, string } from 'yup';
 
@@ -14,7 +8,14 @@ import type {
   BandTimes,
 } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
+import {
+  HALF_HOURS_PER_DAY,
+  MINUTES_PER_HALF_HOUR,
+  wrapHalfHour,
+} from '@/utils/halfHours';
 import { listFieldIssues } from '@/utils/listFieldIssues';
+
+import { listBandHalfHours } from './listBandHalfHours';
 
 export const MAX_BAND_COUNT = HALF_HOURS_PER_DAY;
 export const MIN_PRICE_P = -100;

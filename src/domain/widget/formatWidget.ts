@@ -15,7 +15,7 @@ import type {
   WidgetReading,
 } from '@/types/widget';
 import { MINUTE_MS } from '@/utils/duration';
-import { formatPower, formatTime, formatDateTime } from '@/utils/format';
+import { formatDateTime, formatPower, formatTime } from '@/utils/format';
 
 import { createWidgetUrl } from './widgetUrl';
 

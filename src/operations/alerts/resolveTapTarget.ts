@@ -1,6 +1,6 @@
-import { hasActiveSession } from '@/operations/session/hasActiveSession';
-import { hasInverters } from '@/domain/plant/hasInverters';
 import { listPlants } from '@/database/plantRepository';
+import { hasInverters } from '@/domain/plant/hasInverters';
+import { hasActiveSession } from '@/operations/session/hasActiveSession';
 import type { NotificationTarget } from '@/types/notification';
 import type { Services } from '@/types/services';
 

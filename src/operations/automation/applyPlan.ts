@@ -13,8 +13,8 @@ import type { Services } from '@/types/services';
 import { getErrorCode, hasErrorCode } from '@/utils/AppError';
 
 import {
-  patchOwnership,
   patchAutomationState,
+  patchOwnership,
   readAutomationRecords,
 } from './automationRecords';
 import { reportWriteFailure } from './reportProblems';

@@ -4,8 +4,8 @@ import type { PlannerSettings } from '@/types/plan';
 import type { Services } from '@/types/services';
 
 import {
-  patchOwnership,
   patchAutomationSettings,
+  patchOwnership,
   readAutomationRecords,
 } from './automationRecords';
 import { replan } from './replan';

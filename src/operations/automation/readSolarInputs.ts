@@ -1,4 +1,3 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { listEnergyIntervals } from '@/database/energyIntervalRepository';
 import { forecastRepository } from '@/database/forecastRepository';
 import { getLocation } from '@/domain/automation/blockers';
@@ -10,6 +9,7 @@ import type { EnergyInterval, SolarForecast } from '@/types/energy';
 import type { Plant } from '@/types/plant';
 import type { Services } from '@/types/services';
 import { DAY_MS, SECOND_MS } from '@/utils/duration';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { addDays, getCalendarDate, getDayRange } from '@/utils/plantTime';
 
 const HISTORY_WAIT_MS = 3 * SECOND_MS;

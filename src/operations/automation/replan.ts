@@ -1,4 +1,3 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { hasPlanningGoal } from '@/domain/automation/blockers';
 import { runInWriteQueue } from '@/operations/control/writeQueue';
 import { refreshSnapshot } from '@/operations/plants/refreshSnapshot';
@@ -9,6 +8,7 @@ import type { Plant } from '@/types/plant';
 import type { Services } from '@/types/services';
 import { AppError, getErrorCode } from '@/utils/AppError';
 import { HALF_HOUR_MS, MINUTE_MS } from '@/utils/duration';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import {
   patchAutomationState,

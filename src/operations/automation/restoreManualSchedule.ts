@@ -5,8 +5,8 @@ import { runInWriteQueue } from '@/operations/control/writeQueue';
 import type { Services } from '@/types/services';
 
 import {
-  patchOwnership,
   patchAutomationSettings,
+  patchOwnership,
   readAutomationRecords,
 } from './automationRecords';
 import { setPlanExpiry } from './setPlanExpiry';

@@ -1,8 +1,9 @@
-import { refreshProfile } from './refreshProfile';
 import { getPlant } from '@/database/plantRepository';
 import { profileRepository } from '@/database/profileRepository';
 import type { PlantTarget } from '@/types/inverterCloud';
 import type { Services } from '@/types/services';
+
+import { refreshProfile } from './refreshProfile';
 
 /** Reads the profile from the cloud unless a stored one fits the plant. */
 export function getPlantTarget(

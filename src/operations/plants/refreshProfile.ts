@@ -1,6 +1,6 @@
-import { hasInverters } from '@/domain/plant/hasInverters';
 import { getPlant } from '@/database/plantRepository';
 import { profileRepository } from '@/database/profileRepository';
+import { hasInverters } from '@/domain/plant/hasInverters';
 import { callCloud } from '@/operations/session/callCloud';
 import type { PlantProfile } from '@/types/plant';
 import type { Services } from '@/types/services';

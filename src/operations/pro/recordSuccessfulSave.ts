@@ -1,4 +1,3 @@
-import { ignoreRejection } from '@/utils/ignoreRejection';
 import { listPlants } from '@/database/plantRepository';
 import { reviewRepository } from '@/database/reviewRepository';
 import {
@@ -7,6 +6,7 @@ import {
   isReviewDue,
 } from '@/domain/pro/reviewProgress';
 import type { Services } from '@/types/services';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 import { getCalendarDate } from '@/utils/plantTime';
 
 /** Counts a save to the active plant, and asks for a review when one is due. */

@@ -5,9 +5,9 @@ import {
   listPageMonths,
 } from '@/domain/reports/reportMonths';
 import { getMonthSpan } from '@/domain/statistics/calendar';
+import type { Services } from '@/types/services';
 import type { MonthlyStat } from '@/types/statistics';
 import type { CalendarMonth } from '@/types/time';
-import type { Services } from '@/types/services';
 
 export interface ReportPage {
   /** The months that have data, newest first. */

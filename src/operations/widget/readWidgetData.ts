@@ -1,6 +1,6 @@
-import { hasActiveSession } from '@/operations/session/hasActiveSession';
 import { listPlants } from '@/database/plantRepository';
 import { snapshotRepository } from '@/database/snapshotRepository';
+import { hasActiveSession } from '@/operations/session/hasActiveSession';
 import type { Services } from '@/types/services';
 import type { WidgetData } from '@/types/widget';
 

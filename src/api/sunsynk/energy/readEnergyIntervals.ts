@@ -1,9 +1,9 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { EnergyInterval, EnergyTotals } from '@/types/energy';
 import type { Plant } from '@/types/plant';
 import type { CalendarDate, Timestamp } from '@/types/time';
 import { toMinuteOfDay } from '@/utils/clockTime';
 import { HALF_HOUR_MS, HOUR_MS } from '@/utils/duration';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { getMean } from '@/utils/math';
 import { getDayRange, getMinuteOfDay } from '@/utils/plantTime';
 

@@ -1,4 +1,3 @@
-import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { SPACING } from '@/theme/metrics';
 import type { Timestamp } from '@/types/time';
 import { HOUR_MS } from '@/utils/duration';
 import { formatTime } from '@/utils/format';
+import { MINUTES_PER_HALF_HOUR } from '@/utils/halfHours';
 import { getCalendarDate, toPlantMoment } from '@/utils/plantTime';
 
 import { DayStepper } from './DayStepper';

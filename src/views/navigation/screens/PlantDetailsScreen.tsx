@@ -1,4 +1,3 @@
-import { refreshProfile } from '@/operations/plants/refreshProfile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { profileRepository } from '@/database/profileRepository';
 import { useCloudSync } from '@/hooks/useCloudSync';
 import { usePlant } from '@/hooks/usePlant';
 import { usePlantRecord } from '@/hooks/useRecord';
+import { refreshProfile } from '@/operations/plants/refreshProfile';
 
 export function PlantDetailsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AutomationContent } from '@/components/automation/AutomationContent';
@@ -22,7 +23,9 @@ export function AutomationTab(): ReactElement {
     sync: services => refreshPlan(services, plantId),
   });
 
-  if (!records) {
+  // The plan takes several frames to render, so the skeleton answers the tap.
+  const hasPainted = useDeferredValue(true, false);
+  if (!records || !hasPainted) {
     return (
       <Screen header={<ScreenHeader title={t('automation.title')} />}>
         <PlanSkeleton />

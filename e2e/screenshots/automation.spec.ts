@@ -190,3 +190,37 @@ test('missing details', async ({ app, page }) => {
   await openAutomation(app, { plant: { reportedDetails: {} } });
   await capture(page, 'details-missing', 'Tell Sunslot about your battery');
 });
+
+test('unsupported inverter', async ({ app, page }) => {
+  await prepareAutomation(app);
+  await app.run(({ fakes }) => fakes.cloud.setState({ access: 'unsupported' }));
+  await runCheck(app);
+  await app.openTab('Automation');
+  await capture(page, 'unsupported', 'This inverter can’t be automated');
+});
+
+test('no reading', async ({ app, page }) => {
+  const inverter = { serial: '2304100001', name: 'Garage', batteryKwh: 10 };
+  await openAutomation(app, {
+    plant: { inverters: [{ ...inverter, isSilent: true }] },
+  });
+  await capture(page, 'no-reading', 'Waiting for your inverter');
+});
+
+test('competing controller', async ({ app, page }) => {
+  await openAutomation(app, {
+    isEnabled: true,
+    plant: { hasCompetingController: true },
+  });
+  await capture(page, 'competing-controller', /own tariff feature is on/);
+});
+
+test('old plan', async ({ app, page }) => {
+  await openAutomation(app, { isEnabled: true });
+  await expect(page.getByText(/plan applied/)).toBeVisible();
+  await app.run(({ fakes }) => {
+    fakes.network.setOnline(false);
+    fakes.clock.advance(2 * 86_400_000);
+  });
+  await capture(page, 'old-plan', 'The last plan', true);
+});

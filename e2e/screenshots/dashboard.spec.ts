@@ -6,6 +6,8 @@ import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { createRules } from '../support/forms';
+import { prepareAutomation } from '../support/openAutomation';
 
 interface DashboardState {
   name: string;
@@ -127,6 +129,25 @@ test('toggles', async ({ app, page }) => {
   await pressToggle(page, 'Export');
   await expect(page.getByText(/did not accept/)).toBeHidden();
   await captureScreen(page, 'dashboard-toggle-waiting');
+});
+
+test('export blocked by a rule', async ({ app, page }) => {
+  await prepareAutomation(app, {
+    isEnabled: true,
+    rules: createRules([
+      { action: 'blockExport', start: '13:00', blocksSolar: true },
+    ]),
+  });
+  await expect(page.getByText('Blocked by a rule')).toBeVisible();
+  await captureScreen(page, 'dashboard-blocked-by-rule');
+});
+
+test('kilowatts', async ({ app, page }) => {
+  await app.open({ tab: 'Settings' });
+  await page.getByText('Kilowatts').click();
+  await app.openTab('Dashboard');
+  await expect(page.getByText(/^3\.\d+ kW$/)).toBeVisible();
+  await captureScreen(page, 'dashboard-kilowatts');
 });
 
 test('offline', async ({ app, page }) => {

@@ -1,11 +1,14 @@
+import { createFakePlant } from '@dev/fakes/cloud/plants';
+
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   createRules,
   fillFields,
   openSetting,
   pressButton,
 } from '../support/forms';
+import { openAutomation } from '../support/openAutomation';
 
 const rules = createRules([
   { days: [1, 2, 3, 4, 5], socBelow: 40 },
@@ -63,4 +66,13 @@ test('rule editor', async ({ app, page }) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'rule-editor-unsaved');
+});
+
+test('rule editor on an inverter that cannot sell', async ({ app, page }) => {
+  const limits = { ...createFakePlant().limits, supportsSell: false };
+  await openAutomation(app, { plant: { limits } });
+  await pressButton(page, /^Rules/);
+  await pressButton(page, /^Sell at the evening peak/);
+  await expect(page.getByText(/can’t sell on a schedule/)).toBeVisible();
+  await captureScreen(page, 'rule-editor-cannot-sell', { isTall: true });
 });

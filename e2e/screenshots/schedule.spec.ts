@@ -71,11 +71,14 @@ const STATES: Record<string, Setup & { text: string }> = {
     cloud: { access: 'viewOnly' },
     text: 'Read from the inverter',
   },
-  unsupported: { cloud: { access: 'unsupported' }, text: 'Repeats every day' },
+  unsupported: {
+    cloud: { access: 'unsupported' },
+    text: 'It has no time-of-use schedule',
+  },
   loading: { cloud: { connectionFault: 'hang' }, text: 'Repeats every day' },
   error: {
     cloud: { connectionFault: 'serverError' },
-    text: 'Repeats every day',
+    text: 'That didn’t load',
   },
 };
 

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 
 /** Stands in for a stacked screen while its stored record is read. */
 export function LoadingScreen({ title }: { title: string }): ReactElement {
   return (
     <Screen header={<ScreenHeader hasBackButton title={title} />}>
-      <Skeleton height={200} />
-      <Skeleton height={120} />
+      <ListSkeleton rowCount={3} />
+      <ListSkeleton rowCount={2} />
     </Screen>
   );
 }

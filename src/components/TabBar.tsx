@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Icon } from '@/components/ui/Icon';
@@ -76,7 +76,12 @@ export function TabBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: SPACING },
   pill: {
     width: 56,

@@ -237,7 +237,7 @@ it('names the field and the cause of an invalid extra slot', async () => {
 it('lists what was written and why', async () => {
   await renderAutomation();
 
-  await pressButton(/What was sent to your inverter/);
+  await pressButton(/Changes to your inverter/);
 
   expect(
     await screen.findByText('12:00 · Automation started'),

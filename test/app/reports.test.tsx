@@ -53,7 +53,7 @@ it('lists a month with its totals', async () => {
 
   expect(
     await screen.findByRole('button', { name: /^May 2026/ }),
-  ).toHaveTextContent(/744 kWh generated · 372 kWh used/);
+  ).toHaveTextContent(/744 kWh solar · 372 kWh used/);
 });
 
 it('marks a month with missing days as incomplete', async () => {

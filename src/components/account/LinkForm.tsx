@@ -97,7 +97,7 @@ export function LinkForm({
         />
         <Text variant="caption">{t('account.regionHint')}</Text>
       </View>
-      {link.error && (
+      {link.error && !isDisabled && (
         <Notice tone="error" message={describeError(link.error)} />
       )}
       <Button

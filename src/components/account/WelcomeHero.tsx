@@ -18,7 +18,7 @@ const ILLUSTRATION_FLOW: PowerFlow = {
 };
 
 /** The height that the form and the titles need. The house gets the rest. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 606;
 const MIN_HOUSE_HEIGHT = 120;
 const MAX_HOUSE_HEIGHT = 260;
 
@@ -36,6 +36,7 @@ export function WelcomeHero(): ReactElement {
           width="100%"
           height={houseHeight}
           viewBox="0 8 390 320"
+          style={styles.house}
         >
           <HouseDrawing flow={ILLUSTRATION_FLOW} sunStrength={1} isMoving />
         </Svg>
@@ -61,4 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING,
   },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING },
+  house: { marginBottom: 2 * SPACING },
 });

@@ -43,15 +43,16 @@ export function AlertEventRow({
         aria-label={read ? undefined : t('alerts.history.unread', { summary })}
         accessibilityHint={read ? undefined : t('alerts.history.markRead')}
         onPress={read ? undefined : () => onMarkRead([id])}
-        trailing={
+        trailing={false}
+        titleAccessory={
           <View style={styles.status}>
+            {!read && <Dot color="primary" />}
             <Text
               variant={read ? 'caption' : 'label'}
               color={read ? 'onSurfaceVariant' : 'primary'}
             >
               {time}
             </Text>
-            {!read && <Dot color="primary" />}
           </View>
         }
       />
@@ -74,10 +75,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   divider: { marginHorizontal: GUTTER },
   status: {
-    minWidth: 40,
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    gap: SPACING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING / 2,
     paddingTop: 1,
   },
 }));

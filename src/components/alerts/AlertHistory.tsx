@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { Text } from '@/components/ui/Text';
 import { groupEventsByDay } from '@/domain/alerts/groupEventsByDay';
 import { useAlertEvents } from '@/hooks/useAlertEvents';
@@ -106,7 +106,7 @@ export function AlertHistory({
               message={t('alerts.history.empty.message')}
             />
           ) : (
-            <Skeleton height={160} />
+            <ListSkeleton rowCount={2} />
           )}
         </View>
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AlertThreshold } from '@/domain/alerts/alertSettings';
 import { useAlertSettings } from '@/hooks/useAlertSettings';
@@ -32,7 +32,7 @@ export function AlertSettingsGroup(): ReactElement {
     },
   });
   if (!settings) {
-    return <Skeleton height={243} />;
+    return <ListSkeleton rowCount={4} />;
   }
   return (
     <>

@@ -25,10 +25,12 @@ export interface ThresholdFormProps {
 const INPUTS = {
   lowSoc: {
     unit: '%',
+    formatLimit: (soc: number): string => `${soc}%`,
     slider: { ...THRESHOLD_LIMITS.lowSoc, step: 1, color: 'battery' },
   },
   highLoadW: {
     unit: 'W',
+    formatLimit: (powerW: number): string => `${formatNumber(powerW)} W`,
     slider: { min: 500, max: 15_000, step: 100, color: 'home' },
   },
 } as const;
@@ -43,7 +45,7 @@ export function ThresholdForm({
   const { t } = useTranslation();
   const [text, setText] = useState(String(savedValue));
   const { value, fault } = parseThreshold(threshold, text);
-  const { unit, slider } = INPUTS[threshold];
+  const { unit, formatLimit, slider } = INPUTS[threshold];
   const { min, max } = THRESHOLD_LIMITS[threshold];
   const label = t(`alerts.settings.${threshold}.field`);
 
@@ -72,8 +74,8 @@ export function ThresholdForm({
             fault &&
             t(`input.${fault}`, {
               field: label,
-              min: formatNumber(min),
-              max: formatNumber(max),
+              min: formatLimit(min),
+              max: formatLimit(max),
             })
           }
           onChangeText={changeText}

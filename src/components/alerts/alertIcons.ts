@@ -9,7 +9,7 @@ export const ALERT_ICONS: Record<
   lowBattery: { icon: 'battery-alert-variant-outline', iconColor: 'battery' },
   highLoad: { icon: 'home-lightning-bolt-outline', iconColor: 'home' },
   fault: { icon: 'alert-octagon-outline', iconColor: 'error' },
-  offline: { icon: 'cloud-off-outline', iconColor: 'onSurfaceVariant' },
+  offline: { icon: 'access-point-off', iconColor: 'onSurfaceVariant' },
   automationPaused: { icon: 'pause-circle-outline', iconColor: 'warning' },
   planFailed: { icon: 'calendar-remove-outline', iconColor: 'warning' },
   sessionExpired: { icon: 'account-alert-outline', iconColor: 'error' },

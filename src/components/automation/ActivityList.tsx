@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { activityRepository } from '@/database/activityRepository';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';
@@ -22,7 +22,7 @@ export function ActivityList(): ReactElement {
   const { timeZone } = usePlant();
   const entries = usePlantRecord(activityRepository);
   if (entries === undefined) {
-    return <Skeleton height={240} />;
+    return <ListSkeleton rowCount={4} />;
   }
   if (entries === null) {
     return (

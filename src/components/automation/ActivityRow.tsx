@@ -58,7 +58,8 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactElement {
         iconColor={entry.source === 'owner' ? 'onSurfaceVariant' : 'primary'}
         title={title}
         description={description}
-        trailing={
+        trailing={false}
+        titleAccessory={
           <Tag
             {...OUTCOME_STYLES[entry.outcome]}
             label={t(`automation.activity.outcomes.${entry.outcome}`)}

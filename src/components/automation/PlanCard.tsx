@@ -14,6 +14,7 @@ import type { Timestamp } from '@/types/time';
 import { DAY_MS, HALF_HOUR_MS } from '@/utils/duration';
 import { formatMoney, formatPrice, getEnergyQuantity } from '@/utils/format';
 
+import { ChartLegend } from './chart/ChartLegend';
 import { PlanChart } from './chart/PlanChart';
 
 /** A charge or sale that a toggle blocks is drawn like any other half hour. */
@@ -99,6 +100,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement | null {
         selectedPoint={point}
         onSelect={selected => setSelectedStart(selected?.start)}
       />
+      <ChartLegend />
       <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
     </Card>
   );

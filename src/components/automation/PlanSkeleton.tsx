@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 
 export function PlanSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={264} />
-      <Skeleton height={188} />
-      <Skeleton height={128} />
+      <ChartSkeleton height={300} />
+      <ListSkeleton rowCount={5} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -95,7 +95,7 @@ export function PlannerSettingsList({
           trailing={
             <View style={styles.target}>
               <Text variant="strong">{targetSoc}%</Text>
-              <Icon name="chevron-right" />
+              <Chevron />
             </View>
           }
           onPress={() => setIsEditingTarget(true)}
@@ -114,5 +114,5 @@ export function PlannerSettingsList({
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: 'row', alignItems: 'center', gap: SPACING / 2 },
+  target: { flexDirection: 'row', alignItems: 'center', gap: SPACING },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Chevron } from '@/components/ui/Chevron';
 import type { IconName } from '@/components/ui/Icon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,7 @@ export function LinkLine({
     <Touchable onPress={onPress} style={styles.line}>
       <Icon name={icon} color={color} size={20} />
       <Text style={styles.text}>{text}</Text>
-      <Icon name="chevron-right" />
+      <Chevron />
     </Touchable>
   );
 }

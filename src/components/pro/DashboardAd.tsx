@@ -9,6 +9,7 @@ import { GUTTER, SPACING } from '@/theme/metrics';
 import { UpgradeSheet } from './UpgradeSheet';
 
 const AD_HEIGHT = 56;
+export const AD_HEIGHT_WITH_MARGINS = AD_HEIGHT + 2 * SPACING;
 
 /** Reserves the ad's space for a free owner, and takes none with Pro. */
 export function DashboardAd(): ReactElement {

@@ -16,7 +16,7 @@ const FEATURES: { name: ProFeature; icon: IconName; color: ColorName }[] = [
   { name: 'rules', icon: 'format-list-numbered', color: 'primary' },
   { name: 'alerts', icon: 'bell-outline', color: 'error' },
   { name: 'reports', icon: 'file-chart-outline', color: 'solar' },
-  { name: 'noAds', icon: 'advertisements-off', color: 'onSurfaceVariant' },
+  { name: 'noAds', icon: 'eye-off-outline', color: 'onSurfaceVariant' },
 ];
 
 /** Lists what Pro includes besides `leadFeature`. */

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { MONTHS_PER_PAGE } from '@/domain/reports/reportMonths';
 import { useReportPage } from '@/hooks/useReportPage';
 import { useToday } from '@/hooks/useToday';
@@ -31,7 +31,7 @@ export function MonthList({
   const { data: page, sync } = useReportPage(newestMonth);
   const [isEarlierShown, setIsEarlierShown] = useState(false);
   if (!page) {
-    return <Skeleton height={72} />;
+    return <ListSkeleton rowCount={1} />;
   }
   const { stats, loadedMonthCount } = page;
 

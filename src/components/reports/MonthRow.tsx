@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SelfPoweredRing } from '@/components/statistics/SelfPoweredRing';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -47,7 +47,7 @@ export function MonthRow({ stat, today }: MonthRowProps): ReactElement {
         </Text>
       </View>
       <SelfPoweredRing totals={stat} size="small" />
-      <Icon name="chevron-right" />
+      <Chevron />
     </Touchable>
   );
 }
@@ -56,9 +56,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING / 2,
-    paddingLeft: GUTTER,
-    paddingRight: SPACING,
+    gap: SPACING,
+    paddingHorizontal: GUTTER,
     paddingVertical: SPACING + 2,
   },
   text: { flex: 1, gap: 2 },

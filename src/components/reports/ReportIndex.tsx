@@ -7,7 +7,7 @@ import { SyncNotice } from '@/components/SyncNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { Text } from '@/components/ui/Text';
 import { MONTHS_PER_PAGE } from '@/domain/reports/reportMonths';
 import { toCalendarMonth } from '@/domain/statistics/calendar';
@@ -55,8 +55,8 @@ export function ReportIndex(): ReactElement {
   }
   return (
     <>
-      <Skeleton height={237} />
-      <Skeleton height={400} />
+      <ChartSkeleton height={237} />
+      <ListSkeleton rowCount={6} />
     </>
   );
 }

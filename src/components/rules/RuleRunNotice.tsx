@@ -31,14 +31,15 @@ export function RuleRunNotice({ rule }: { rule: Rule }): ReactElement {
       />
     );
   }
+  const reasons = dependencies.map(name => t(`rules.runs.reasons.${name}`));
   return (
     <Notice
       tone="warning"
       icon="cellphone"
       title={t('rules.runs.phone')}
-      message={[...dependencies, 'delay' as const]
-        .map(name => t(`rules.runs.reasons.${name}`))
-        .join(' ')}
+      message={t('rules.runs.phoneMessage', {
+        reasons: reasons.join(t('rules.runs.reasonSeparator')),
+      })}
     />
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Footnote } from '@/components/ui/Footnote';
-import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
@@ -74,13 +72,9 @@ export function SlotList({
         icon={hasFault ? 'alert-circle-outline' : icon}
         iconColor={hasFault ? 'error' : color}
         onPress={isReadOnly ? undefined : () => onOpenSlot(slot)}
-        trailing={
-          <View style={styles.trailing}>
-            {slot === activeSlot && !hasFault && (
-              <Tag label={t('schedule.timeline.now')} />
-            )}
-            {!isReadOnly && <Icon name="chevron-right" />}
-          </View>
+        titleAccessory={
+          slot === activeSlot &&
+          !hasFault && <Tag label={t('schedule.timeline.now')} />
         }
       />
     );
@@ -97,7 +91,3 @@ export function SlotList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center' },
-});

@@ -28,7 +28,9 @@ export function FeatureSettings(): ReactElement {
           title={t(`settings.rows.${screen}.title`)}
           description={t(`settings.rows.${screen}.description`)}
           trailing={
-            hasPro ? undefined : <Tag icon="lock" label={t('common.pro')} />
+            hasPro ? undefined : (
+              <Tag icon="lock-outline" label={t('common.pro')} />
+            )
           }
           onPress={() => navigation.navigate(screen)}
         />

@@ -24,7 +24,7 @@ export function PlantSettings(): ReactElement {
         onPress={() => navigation.navigate('PlantPicker')}
       />
       <ListRow
-        icon="home-battery"
+        icon="tune-variant"
         title={t('plants.details.title')}
         description={t('settings.detailsDescription')}
         onPress={() => navigation.navigate('PlantDetails')}

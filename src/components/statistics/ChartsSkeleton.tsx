@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 
 export function ChartsSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={84} />
-      <Skeleton height={237} />
-      <Skeleton height={201} />
+      <ListSkeleton rowCount={1} />
+      <ChartSkeleton height={237} />
+      <ChartSkeleton height={201} />
     </>
   );
 }

@@ -75,7 +75,11 @@ export function PeriodControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: GUTTER, gap: SPACING / 2 },
+  controls: {
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING / 2,
+    gap: SPACING / 2,
+  },
   navigation: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -49,7 +49,7 @@ export function BandSheet({
         <View style={styles.buttons}>
           <Button
             variant="outlined"
-            label={t('tariff.band.remove')}
+            label={t(isNew ? 'common.discard' : 'tariff.band.remove')}
             onPress={onRemove}
           />
           <Button

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { listRates } from '@/domain/tariff/rates';
@@ -54,7 +54,7 @@ export function SupplierTariffRow({
         )}
         <Text variant="caption">{describePriceDate(tariff)}</Text>
       </View>
-      <Icon name="chevron-right" />
+      <Chevron />
     </Touchable>
   );
 }

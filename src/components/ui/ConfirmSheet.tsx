@@ -71,5 +71,5 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  message: { marginHorizontal: SPACING / 2 },
+  message: { marginHorizontal: SPACING / 2, marginBottom: SPACING / 2 },
 });

@@ -5,19 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 
+import { Chevron } from './Chevron';
 import type { IconName } from './Icon';
-import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Ends the title's line, so that the description keeps the full width. */
+  titleAccessory?: ReactNode;
   description?: string;
   descriptionColor?: ColorName;
   icon?: IconName;
   iconColor?: ColorName;
-  /** Replaces the chevron of a row that has `onPress`. */
+  /** Replaces the chevron of a row that has `onPress`. `false` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
@@ -25,6 +27,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  titleAccessory,
   description,
   descriptionColor,
   icon,
@@ -43,19 +46,23 @@ export function ListRow({
         />
       )}
       <View style={styles.text}>
-        <Text
-          variant="strong"
-          color={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="strong"
+            color={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
+            style={styles.text}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {description ? (
           <Text variant="caption" color={descriptionColor}>
             {description}
           </Text>
         ) : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+      {trailing ?? (onPress && <Chevron />)}
     </>
   );
   if (!onPress) {
@@ -87,4 +94,5 @@ const styles = StyleSheet.create({
     gap: 1.5 * SPACING,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING },
 });

@@ -57,7 +57,7 @@ function SheetPanel({
     <Animated.View
       role="dialog"
       aria-label={title}
-      style={[styles.panel, { paddingBottom }, slide]}
+      style={[styles.panel, slide]}
     >
       <View style={styles.header}>
         <View style={styles.titles}>
@@ -76,11 +76,13 @@ function SheetPanel({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -127,8 +129,8 @@ const useStyles = createThemedStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: 1.5 * SPACING,
-    paddingBottom: SPACING,
+    paddingTop: GUTTER,
+    paddingBottom: 1.5 * SPACING,
     paddingLeft: GUTTER + SPACING / 2,
     paddingRight: SPACING,
   },

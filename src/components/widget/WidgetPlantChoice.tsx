@@ -30,7 +30,9 @@ export function WidgetPlantChoice(): ReactElement {
         return (
           <RadioRow
             key={id}
-            icon="home-lightning-bolt"
+            icon={
+              hasInverters ? 'solar-power-variant' : 'power-plug-off-outline'
+            }
             iconColor="solar"
             title={name}
             description={hasInverters ? undefined : t('errors.noInverters')}

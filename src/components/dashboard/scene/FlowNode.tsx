@@ -51,7 +51,9 @@ export function FlowNode({
       ) : (
         <Text
           variant={isCompact ? 'value' : 'valueLarge'}
-          color={isStale ? 'onSurfaceVariant' : 'onSurface'}
+          color={
+            isStale || powerW === undefined ? 'onSurfaceVariant' : 'onSurface'
+          }
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {powerW === undefined ? '–' : value}

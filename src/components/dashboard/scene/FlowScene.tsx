@@ -9,6 +9,8 @@ import {
   describeGridFlow,
   getGridColor,
 } from '@/components/dashboard/describeFlow';
+import { AD_HEIGHT_WITH_MARGINS } from '@/components/pro/DashboardAd';
+import { useHasPro } from '@/hooks/useHasPro';
 import { usePlantDetails } from '@/hooks/usePlantDetails';
 import type { ReadingView } from '@/hooks/useReading';
 import { GUTTER } from '@/theme/metrics';
@@ -40,12 +42,13 @@ export function FlowScene({ view }: { view: ReadingView }): ReactElement {
   const isFocused = useIsFocused();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const adHeight = useHasPro() ? 0 : AD_HEIGHT_WITH_MARGINS;
   const arrayKwp = usePlantDetails()?.arrayKwp || TYPICAL_ARRAY_KWP;
   const batteryCaption = useBatteryCaption(reading, isStale);
 
   const { height, transform, leaderPath, isCompact } = getSceneLayout(
     window.width,
-    window.height - insets.top - insets.bottom,
+    window.height - insets.top - insets.bottom - adHeight,
   );
   const flow = reading ?? IDLE_FLOW;
   const nodeState = { isCompact, isStale, isLoading };

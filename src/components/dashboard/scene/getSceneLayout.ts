@@ -7,8 +7,8 @@ const HOUSE_BOUNDS = { centreX: 195, top: 66, width: 390, height: 254 };
 const TOP_MARGIN = 46;
 const BOTTOM_MARGIN = 36;
 
-/** The header, the toggles, the ad and the tab bar, which must stay on screen. */
-const RESERVED_HEIGHT = 322;
+/** The header, the toggles and the tab bar, which must stay on screen. */
+const RESERVED_HEIGHT = 251;
 
 /** The house gets padding only from space that the summary card leaves over. */
 const SUMMARY_HEIGHT = 124;
@@ -26,7 +26,7 @@ export interface SceneLayout {
   leaderPath: string;
 }
 
-/** `availableHeight` is the window's height within the safe area. */
+/** `availableHeight` is the window's height less the safe area and the ad. */
 export function getSceneLayout(
   width: number,
   availableHeight: number,

@@ -74,7 +74,7 @@ export function PlantPickerScreen({
       ))}
       {plants.length === 0 && (
         <EmptyState
-          icon="solar-panel"
+          icon="solar-power-variant"
           title={t('plants.empty.title')}
           message={t('plants.empty.message')}
           action={{

@@ -6,7 +6,7 @@ import { ScheduleHeader } from '@/components/schedule/ScheduleHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { scheduleDraftRepository } from '@/database/scheduleDraftRepository';
 import { useControls } from '@/hooks/useControls';
 import { usePlantRecord } from '@/hooks/useRecord';
@@ -38,8 +38,8 @@ export function ScheduleTab(): ReactElement {
         <ErrorState error={error} onRetry={retry} />
       ) : (
         <>
-          <Skeleton height={250} />
-          <Skeleton height={360} />
+          <ChartSkeleton height={250} />
+          <ListSkeleton rowCount={6} />
         </>
       )}
     </Screen>

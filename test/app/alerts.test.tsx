@@ -1,3 +1,4 @@
+import { pressButton, pressControl } from '../support/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addAlertEvents } from '@/database/alertEventRepository';
@@ -8,7 +9,6 @@ import { DAY_MS, MINUTE_MS } from '@/utils/duration';
 
 import { createAlertEvent, listFiredTitles } from '../support/alerts';
 import { NOW, PLANT_ID } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import { renderAlertsScreen } from '../support/renderAlertsScreen';
 
 const TWO_EVENTS = [
@@ -93,7 +93,7 @@ describe('settings', () => {
   it('turns system events off', async () => {
     const { services } = await renderAlertsScreen();
 
-    fireEvent.press(await screen.findByRole('switch', { name: /System/ }));
+    await pressControl('switch', /System/);
 
     await screen.findByRole('switch', { name: /System/, checked: false });
     expect((await getAlertSettings(services)).systemEvents).toBe(false);

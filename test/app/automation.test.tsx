@@ -1,3 +1,4 @@
+import { pressButton } from '../support/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changePlannerSettings } from '@/operations/automation/changeAutomation';
@@ -15,7 +16,6 @@ import {
   prepareAutomation,
 } from '../support/automation';
 import { createLimits, createSlots, PLANT_ID } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import { openTab, renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
 

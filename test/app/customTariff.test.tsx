@@ -1,12 +1,11 @@
+import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { bundledTariffFeed } from '@/adapters/bundledTariffFeed';
 import type { Band } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 
-import { fillFields, pressControl } from '../support/formActions';
 import { openTariffEditor } from '../support/openTariffEditor';
-import { pressButton } from '../support/pressButton';
 
 /** 00:30–05:30 at 9.4p, and 05:30–00:30 at 34.53p. */
 const TWO_BANDS = bundledTariffFeed.getBands('octopus-go');

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { accountRepository } from '@/database/accountRepository';
@@ -79,7 +80,7 @@ it('disables the Link button while offline', async () => {
 it('reveals the password on request', async () => {
   await renderApp({ isLinked: false });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show password' }));
+  await pressButton('Show password');
 
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(false);
 });

@@ -1,10 +1,10 @@
+import { pressButton } from '../support/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/utils/duration';
 
 import { listFiredTitles } from '../support/alerts';
 import { NOW } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import { renderAlertsScreen } from '../support/renderAlertsScreen';
 import { renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';

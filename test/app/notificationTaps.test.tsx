@@ -1,9 +1,9 @@
+import { pressButton } from '../support/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import type { NotificationTarget } from '@/types/notification';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
-import { pressButton } from '../support/pressButton';
 import { findTab, renderApp } from '../support/renderApp';
 
 const OTHER_PLANT_TARGET: NotificationTarget = {

@@ -1,11 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/userActions';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createSteadyAdapters, storeFlatTariff } from '../support/history';
 import { renderApp } from '../support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderReports(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp({

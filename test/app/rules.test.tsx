@@ -1,3 +1,4 @@
+import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createRule } from '@/components/rules/ruleTemplates';
@@ -7,8 +8,6 @@ import { refreshControls } from '@/operations/control/refreshControls';
 import type { Rule } from '@/types/rule';
 
 import { createLimits, PLANT_ID } from '../support/builders';
-import { fillFields, pressControl } from '../support/formActions';
-import { pressButton } from '../support/pressButton';
 import { findTab, renderApp } from '../support/renderApp';
 
 const CHARGE = 'Every day 16:00–19:00: charge from grid to 100%';

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
@@ -10,7 +11,6 @@ import {
   createSlotsStartingAt,
   PLANT_ID,
 } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 import {
   dragSlotStart,

@@ -1,7 +1,7 @@
+import { pressButton } from '../support/userActions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createControlState, PLANT_ID } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import { openTab } from '../support/renderApp';
 import {
   dragSlotStart,

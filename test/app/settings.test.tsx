@@ -1,3 +1,4 @@
+import { pressButton, pressControl } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { correctionRepository } from '@/database/correctionRepository';
@@ -7,10 +8,6 @@ import { setOverride } from '@/operations/control/setOverride';
 import { PLANT_ID } from '../support/builders';
 import { openTab, renderApp } from '../support/renderApp';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('shows power in the chosen unit', async () => {
   await renderApp({
     tab: 'Settings',
@@ -18,7 +15,7 @@ it('shows power in the chosen unit', async () => {
       cloud.updatePlant(PLANT_ID, { reading: { pvW: 4120 } }),
   });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Kilowatts' }));
+  await pressControl('radio', 'Kilowatts');
   await openTab('Dashboard');
 
   expect(await screen.findByText('4.12 kW')).toBeOnTheScreen();
@@ -63,7 +60,7 @@ describe('plant details', () => {
 });
 
 describe('unlinking', () => {
-  async function unlink() {
+  async function unlinkFromSettings() {
     const { services } = await renderApp({ tab: 'Settings' });
     await pressButton(/Unlink account/);
     await pressButton('Unlink');
@@ -82,13 +79,13 @@ describe('unlinking', () => {
   }
 
   it('deletes the records', async () => {
-    const { database } = await unlink();
+    const { database } = await unlinkFromSettings();
 
     expect(await listStoredPlantIds(database)).toEqual([]);
   });
 
   it('deletes the tokens', async () => {
-    const { secureStorage } = await unlink();
+    const { secureStorage } = await unlinkFromSettings();
 
     expect(await secureStorage.getItem('refreshToken')).toBeNull();
   });

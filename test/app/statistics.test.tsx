@@ -1,3 +1,4 @@
+import { pressButton, pressControl } from '../support/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
@@ -15,16 +16,12 @@ function renderStatistics(options?: Parameters<typeof renderApp>[0]) {
   });
 }
 
-async function press(role: 'radio' | 'button', name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function countBars(key: string) {
   return screen.getByTestId(`bars-${key}`).props.d.split('Z').length - 1;
 }
 
 async function showMonth() {
-  await press('radio', 'Month');
+  await pressControl('radio', 'Month');
   await screen.findByText(/the month before/);
 }
 
@@ -59,9 +56,9 @@ it('shows a bar for each hour of today so far', async () => {
 
 it('joins the two months of a week', async () => {
   await renderStatistics({ now: '2026-07-08T14:00:00+01:00' });
-  await press('radio', 'Week');
+  await pressControl('radio', 'Week');
 
-  await press('button', 'Previous week');
+  await pressButton('Previous week');
 
   expect(screen.getByText('29 Jun – 5 Jul')).toBeOnTheScreen();
   expect(await screen.findByText('168 kWh')).toBeOnTheScreen();
@@ -86,9 +83,9 @@ it('disables the button to the next day on today', async () => {
 
 it('returns to today from the title of a past day', async () => {
   await renderStatistics();
-  await press('button', 'Previous day');
+  await pressButton('Previous day');
 
-  await press('button', 'Yesterday. Back to today');
+  await pressButton('Yesterday. Back to today');
 
   expect(await screen.findByText('Today')).toBeOnTheScreen();
 });
@@ -124,8 +121,8 @@ it('shows a stored month offline after a restart', async () => {
   await act(async () => fakes.network.setOnline(false));
   await restartApp('Statistics');
 
-  await press('radio', 'Month');
-  await press('button', 'Previous month');
+  await pressControl('radio', 'Month');
+  await pressButton('Previous month');
 
   expect(await screen.findByText('744 kWh')).toBeOnTheScreen();
 });
@@ -141,7 +138,7 @@ it('loads on a retry after a failure', async () => {
   await screen.findByText('That didn’t load');
   fakes.cloud.setState({ connectionFault: 'none' });
 
-  await press('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('24.0 kWh')).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
+import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import { bundledTariffFeed } from '@/adapters/bundledTariffFeed';
 
-import { fillFields, pressControl } from '../support/formActions';
 import { openTariffEditor } from '../support/openTariffEditor';
-import { pressButton } from '../support/pressButton';
 
 const LOGIN = { 'Account number': 'a-1234abcd', 'API key': 'sk_test_sunslot' };
 

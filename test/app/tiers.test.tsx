@@ -1,3 +1,4 @@
+import { pressButton } from '../support/userActions';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAlertEvents } from '@/database/alertEventRepository';
@@ -5,7 +6,6 @@ import { DAY_MS, sleep } from '@/utils/duration';
 
 import { createAlertEvent, grantNotifications } from '../support/alerts';
 import type { TestContext } from '../support/createTestServices';
-import { pressButton } from '../support/pressButton';
 import { findTab, openTab, renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
 

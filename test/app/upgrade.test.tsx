@@ -1,3 +1,4 @@
+import { pressButton } from '../support/userActions';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reviewRepository } from '@/database/reviewRepository';
@@ -5,7 +6,6 @@ import { hasPro } from '@/operations/pro/requirePro';
 import type { PurchaseOutcome } from '@dev/fakes/fakeBilling';
 
 import { NOW } from '../support/builders';
-import { pressButton } from '../support/pressButton';
 import type { RenderedApp } from '../support/renderApp';
 import { renderApp } from '../support/renderApp';
 

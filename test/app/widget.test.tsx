@@ -1,3 +1,4 @@
+import { pressControl } from '../support/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { accountRepository } from '@/database/accountRepository';
@@ -55,7 +56,7 @@ it('clears the widget when the account is removed', async () => {
 it('sends the chosen plant to the widget', async () => {
   const { fakes } = await openWidgetSettings();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Orchard Farm' }));
+  await pressControl('radio', 'Orchard Farm');
 
   await waitForWidgetData(fakes, { plantName: 'Orchard Farm' });
 });
@@ -63,7 +64,7 @@ it('sends the chosen plant to the widget', async () => {
 it('previews the chosen plant', async () => {
   await openWidgetSettings();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Orchard Farm' }));
+  await pressControl('radio', 'Orchard Farm');
 
   expect(
     await screen.findByRole('img', { name: /^Orchard Farm\./ }),

@@ -16,13 +16,13 @@ const NIGHT = Date.parse('2026-06-17T05:00+01:00');
 const DAY = Date.parse('2026-06-17T05:30+01:00');
 const RANGE = { start: NIGHT, end: Date.parse('2026-06-17T06:00+01:00') };
 
-function estimate(intervals: EnergyInterval[]) {
+function estimateDayCosts(intervals: EnergyInterval[]) {
   return estimateCosts(intervals, RANGE, BANDS, 'Europe/London');
 }
 
 it('prices each half hour in its own band', () => {
   expect(
-    estimate([
+    estimateDayCosts([
       { start: NIGHT, loadKwh: 1, importKwh: 4, exportKwh: 0 },
       { start: DAY, loadKwh: 2, importKwh: 0, exportKwh: 1 },
     ]),
@@ -38,13 +38,14 @@ it('prices each half hour in its own band', () => {
 
 it('gives a negative saving when charging cost more than it avoided', () => {
   expect(
-    estimate([{ start: DAY, loadKwh: 1, importKwh: 3, exportKwh: 0 }])?.savingP,
+    estimateDayCosts([{ start: DAY, loadKwh: 1, importKwh: 3, exportKwh: 0 }])
+      ?.savingP,
   ).toBe(-60);
 });
 
 it('does not count load as saved when its import is unknown', () => {
   expect(
-    estimate([
+    estimateDayCosts([
       { start: NIGHT, loadKwh: 1, importKwh: 1, exportKwh: 0 },
       { start: DAY, loadKwh: 2 },
     ]),
@@ -52,5 +53,5 @@ it('does not count load as saved when its import is unknown', () => {
 });
 
 it('has no estimate without half hours', () => {
-  expect(estimate([])).toBeUndefined();
+  expect(estimateDayCosts([])).toBeUndefined();
 });

@@ -8,12 +8,12 @@ import { createWidgetData } from '../support/createWidgetData';
 
 beforeAll(initializeTranslations);
 
-function format(data, ageMinutes = 0) {
+function formatAtAge(data, ageMinutes = 0) {
   return formatWidget(data, NOW + ageMinutes * MINUTE_MS, LIGHT_PALETTE);
 }
 
 it('shows the plant, its SOC, solar power and home load', () => {
-  expect(format(createWidgetData())).toMatchObject({
+  expect(formatAtAge(createWidgetData())).toMatchObject({
     title: 'Maple Cottage',
     soc: '78%',
     metrics: [
@@ -24,19 +24,21 @@ it('shows the plant, its SOC, solar power and home load', () => {
 });
 
 it('shows power in the preferred unit', () => {
-  expect(format({ ...createWidgetData(), powerUnit: 'kW' })).toMatchObject({
-    metrics: [{ value: '4.12\u00A0kW' }, { value: '0.64\u00A0kW' }],
-  });
+  expect(formatAtAge({ ...createWidgetData(), powerUnit: 'kW' })).toMatchObject(
+    {
+      metrics: [{ value: '4.12\u00A0kW' }, { value: '0.64\u00A0kW' }],
+    },
+  );
 });
 
 it('shows the update time in the time zone of the plant', () => {
   const data = { ...createWidgetData(), timeZone: 'Africa/Johannesburg' };
 
-  expect(format(data).updateTime).toBe('Updated 15:00');
+  expect(formatAtAge(data).updateTime).toBe('Updated 15:00');
 });
 
 it('marks a reading that lacks an inverter', () => {
-  expect(format(createWidgetData({ isPartial: true })).updateTime).toBe(
+  expect(formatAtAge(createWidgetData({ isPartial: true })).updateTime).toBe(
     'Partial, 14:00',
   );
 });
@@ -46,7 +48,9 @@ it.each([
   [-800, 'Discharging'],
   [5, 'Idle'],
 ])('describes a batteryW of %d as %s', (batteryW, expected) => {
-  expect(format(createWidgetData({ batteryW })).batteryStatus).toBe(expected);
+  expect(formatAtAge(createWidgetData({ batteryW })).batteryStatus).toBe(
+    expected,
+  );
 });
 
 it.each([
@@ -54,7 +58,7 @@ it.each([
   [78, 8],
   [100, 10],
 ])('fills cells for an SOC of %d', (soc, expectedCount) => {
-  const { cellColors, batteryColor } = format(createWidgetData({ soc }));
+  const { cellColors, batteryColor } = formatAtAge(createWidgetData({ soc }));
 
   expect(cellColors.filter(color => color === batteryColor)).toHaveLength(
     expectedCount,
@@ -62,18 +66,21 @@ it.each([
 });
 
 it('keeps a reading of 29 minutes current', () => {
-  expect(format(createWidgetData(), 29).updateTime).toBe('Updated 14:00');
+  expect(formatAtAge(createWidgetData(), 29).updateTime).toBe('Updated 14:00');
 });
 
 it('marks a reading of 30 minutes as stale, with its date', () => {
-  expect(format(createWidgetData(), 30)).toMatchObject({
+  expect(formatAtAge(createWidgetData(), 30)).toMatchObject({
     batteryStatus: 'Out of date',
     updateTime: 'As of 17 Jun, 14:00',
   });
 });
 
 it('draws a stale reading in one grey', () => {
-  const { batteryColor, valueColor, metrics } = format(createWidgetData(), 30);
+  const { batteryColor, valueColor, metrics } = formatAtAge(
+    createWidgetData(),
+    30,
+  );
 
   expect(
     new Set([batteryColor, valueColor, ...metrics.map(({ color }) => color)]),
@@ -81,26 +88,28 @@ it('draws a stale reading in one grey', () => {
 });
 
 it('describes the whole reading for a screen reader', () => {
-  expect(format(createWidgetData()).accessibilityLabel).toBe(
+  expect(formatAtAge(createWidgetData()).accessibilityLabel).toBe(
     'Maple Cottage. Battery 78%, Charging. Solar 4,120\u00A0W. Home 640\u00A0W. Updated 14:00.',
   );
 });
 
 it('asks to link an account', () => {
-  expect(format({ isLinked: false })).toMatchObject({
+  expect(formatAtAge({ isLinked: false })).toMatchObject({
     title: 'Sunslot',
     message: 'Tap to link your Sunsynk account',
   });
 });
 
 it('asks to choose a plant', () => {
-  expect(format({ isLinked: true, powerUnit: 'W' }).message).toBe(
+  expect(formatAtAge({ isLinked: true, powerUnit: 'W' }).message).toBe(
     'Tap to choose a plant',
   );
 });
 
 it('names the plant that has no reading yet', () => {
-  expect(format({ ...createWidgetData(), reading: undefined })).toMatchObject({
+  expect(
+    formatAtAge({ ...createWidgetData(), reading: undefined }),
+  ).toMatchObject({
     title: 'Maple Cottage',
     message: 'No reading yet.\nTap to check.',
   });

@@ -12,16 +12,16 @@ import { storeAutomationInputs } from './runSequence';
 
 let context: SunsynkContext;
 
-const restore = () =>
+const restoreSchedule = () =>
   runWithTimers(restoreManualSchedule(context.services, SUNSYNK_PLANT_ID));
 
-const check = () => runWithTimers(runPeriodicCheck(context.services));
+const runCheck = () => runWithTimers(runPeriodicCheck(context.services));
 
 /** Waits until the queued plan is applied, and checks that it replaced the owner's table. */
 async function waitForLatePlan() {
   context.server.setWriteBehavior();
   await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
-  await check();
+  await runCheck();
   expect(context.server.getSettings()).not.toEqual(createSettings());
 }
 
@@ -41,21 +41,21 @@ afterEach(() => jest.useRealTimers());
 
 it("keeps the owner's table when a late plan follows a lost restore", async () => {
   context.server.setWriteBehavior({ outcome: 'lost' });
-  await restore();
+  await restoreSchedule();
   await waitForLatePlan();
 
-  await restore();
+  await restoreSchedule();
 
   expect(context.server.getSettings()).toEqual(createSettings());
 });
 
 it("keeps the owner's table when the plan's retry is applied after the restore", async () => {
-  await check();
+  await runCheck();
   context.server.setWriteBehavior();
-  await restore();
+  await restoreSchedule();
   await waitForLatePlan();
 
-  await restore();
+  await restoreSchedule();
 
   expect(context.server.getSettings()).toEqual(createSettings());
 });

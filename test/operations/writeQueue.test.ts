@@ -28,13 +28,13 @@ let context: SunsynkContext;
 const startToggle = (kind: OverrideKind, isOn: boolean) =>
   setOverride(context.services, SUNSYNK_PLANT_ID, { kind, isOn });
 
-const toggle = (kind: OverrideKind, isOn: boolean) =>
+const setToggle = (kind: OverrideKind, isOn: boolean) =>
   runWithTimers(startToggle(kind, isOn));
 
-const save = (slots: ScheduleSlot[]) =>
+const saveSlots = (slots: ScheduleSlot[]) =>
   runWithTimers(saveSchedule(context.services, SUNSYNK_PLANT_ID, { slots }));
 
-const refresh = () => refreshControls(context.services, SUNSYNK_PLANT_ID);
+const readControls = () => refreshControls(context.services, SUNSYNK_PLANT_ID);
 
 const getStoredControls = () =>
   controlsRepository.get(context.services.database, SUNSYNK_PLANT_ID);
@@ -56,7 +56,7 @@ describe('confirmation', () => {
   it('confirms a write that appears after 40 s, and sends it once', async () => {
     context.server.setWriteBehavior({ delayMs: 40 * SECOND_MS });
 
-    await save(EDITED_SLOTS);
+    await saveSlots(EDITED_SLOTS);
 
     expect(await listOutcomes()).toEqual(['confirmed']);
     expect(context.server.listWrites()).toHaveLength(1);
@@ -66,7 +66,7 @@ describe('confirmation', () => {
     context.server.setWriteBehavior({ outcome: 'lost' });
     const startedAt = Date.now();
 
-    await expect(save(EDITED_SLOTS)).rejects.toMatchObject({
+    await expect(saveSlots(EDITED_SLOTS)).rejects.toMatchObject({
       code: 'writeNotConfirmed',
     });
     expect(Date.now() - startedAt).toBe(90_000);
@@ -75,7 +75,7 @@ describe('confirmation', () => {
   it('does not confirm a table whose grid-charge flag is dropped', async () => {
     context.server.setWriteBehavior({ isIgnored: key => key === 'time3on' });
 
-    await expect(save(EDITED_SLOTS)).rejects.toMatchObject({
+    await expect(saveSlots(EDITED_SLOTS)).rejects.toMatchObject({
       code: 'writeNotConfirmed',
     });
     expect((await getStoredControls())?.state.slots[2]).toMatchObject({
@@ -90,7 +90,7 @@ describe('confirmation', () => {
     });
 
     await expect(
-      save(createOwnerSlots({ 6: { start: '22:45' } })),
+      saveSlots(createOwnerSlots({ 6: { start: '22:45' } })),
     ).rejects.toMatchObject({
       code: 'writeNotConfirmed',
     });
@@ -107,7 +107,7 @@ describe('confirmation', () => {
         : undefined,
     );
 
-    await expect(save(EDITED_SLOTS)).resolves.toBeUndefined();
+    await expect(saveSlots(EDITED_SLOTS)).resolves.toBeUndefined();
   });
 
   it('reports a timeout, not a refusal, when no read answers', async () => {
@@ -117,17 +117,19 @@ describe('confirmation', () => {
     );
     const startedAt = Date.now();
 
-    await expect(save(EDITED_SLOTS)).rejects.toMatchObject({ code: 'timeout' });
+    await expect(saveSlots(EDITED_SLOTS)).rejects.toMatchObject({
+      code: 'timeout',
+    });
     expect(Date.now() - startedAt).toBeLessThanOrEqual(2 * MINUTE_MS);
   });
 
   it("recognises a write that appears after 3 minutes and a restart as the app's own", async () => {
     context.server.setWriteBehavior({ delayMs: 3 * MINUTE_MS });
-    await save(EDITED_SLOTS).catch(() => {});
+    await saveSlots(EDITED_SLOTS).catch(() => {});
     await context.restart();
     jest.advanceTimersByTime(2 * MINUTE_MS);
 
-    const { confirmedSchedule } = await refresh();
+    const { confirmedSchedule } = await readControls();
 
     expect(confirmedSchedule?.slots).toEqual(EDITED_SLOTS);
     expect(await listOutcomes()).toEqual(['confirmed']);
@@ -135,15 +137,15 @@ describe('confirmation', () => {
 
   it("attributes a block to the owner when only the write's reply was lost", async () => {
     context.server.setFault(limitToPath('2405010001/set', 'lostReply'));
-    await toggle('export', false).catch(() => {});
+    await setToggle('export', false).catch(() => {});
 
-    expect((await refresh()).blocks.export?.source).toBe('owner');
+    expect((await readControls()).blocks.export?.source).toBe('owner');
   });
 });
 
 describe('sending', () => {
   it('neither sends nor logs a write that changes nothing', async () => {
-    await toggle('export', true);
+    await setToggle('export', true);
 
     expect(context.server.listWrites()).toEqual([]);
     expect(await listOutcomes()).toEqual([]);
@@ -151,9 +153,9 @@ describe('sending', () => {
 
   it('sends Export on while Export off may still be applied', async () => {
     context.server.setWriteBehavior({ delayMs: 3 * MINUTE_MS });
-    await toggle('export', false).catch(() => {});
+    await setToggle('export', false).catch(() => {});
 
-    await toggle('export', true);
+    await setToggle('export', true);
     jest.advanceTimersByTime(3 * MINUTE_MS);
 
     expect(context.server.getSettings()).toEqual(createSettings());
@@ -174,10 +176,10 @@ describe('sending', () => {
   });
 
   it('sends nothing when the fresh read fails', async () => {
-    await refresh();
+    await readControls();
     context.server.setFault(limitToPath('/read', 'disconnect'));
 
-    await expect(toggle('charge', false)).rejects.toMatchObject({
+    await expect(setToggle('charge', false)).rejects.toMatchObject({
       code: 'unreachable',
     });
     expect(context.server.listWrites()).toEqual([]);
@@ -186,7 +188,7 @@ describe('sending', () => {
   it('keeps no pending write after a refusal', async () => {
     context.server.setWriteBehavior({ outcome: 'refused' });
 
-    await toggle('charge', false).catch(() => {});
+    await setToggle('charge', false).catch(() => {});
 
     expect((await getStoredControls())?.pendingWrites).toEqual([]);
     expect(await listOutcomes()).toEqual(['refused']);
@@ -194,23 +196,23 @@ describe('sending', () => {
 
   it('marks the account view-only until a write is accepted', async () => {
     context.server.setWriteBehavior({ outcome: 'notPermitted' });
-    await toggle('charge', false).catch(() => {});
-    expect((await refresh()).isWriteDenied).toBe(true);
+    await setToggle('charge', false).catch(() => {});
+    expect((await readControls()).isWriteDenied).toBe(true);
 
     context.server.setWriteBehavior();
-    await toggle('charge', false);
+    await setToggle('charge', false);
 
-    expect((await refresh()).isWriteDenied).toBe(false);
+    expect((await readControls()).isWriteDenied).toBe(false);
   });
 });
 
 describe('restarts', () => {
   it('restores the powers of a table that was saved while Discharge was off', async () => {
-    await toggle('discharge', false);
-    await save(EDITED_SLOTS);
+    await setToggle('discharge', false);
+    await saveSlots(EDITED_SLOTS);
     await context.restart();
 
-    await toggle('discharge', true);
+    await setToggle('discharge', true);
 
     expect(context.server.getSettings()).toEqual(
       createSettings({
@@ -226,7 +228,7 @@ describe('restarts', () => {
     await context.restart();
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
-    await refresh();
+    await readControls();
 
     expect(await listOutcomes()).toEqual(['unconfirmed']);
   });
@@ -237,7 +239,7 @@ describe('restarts', () => {
       let isComplete = false;
       for (let stepCount = 0; !isComplete; stepCount += 1) {
         context = await createSunsynkContext({ isClockRunning: true });
-        await refresh();
+        await readControls();
         const ended = context.endProcessAfter(stepCount).then(() => false);
         isComplete = await runWithTimers(
           Promise.race([ended, startToggle(kind, false).then(() => true)]),
@@ -245,10 +247,10 @@ describe('restarts', () => {
         await context.restart();
 
         const isSent = context.server.listWrites().length > 0;
-        expect((await refresh()).blocks[kind]?.source).toBe(
+        expect((await readControls()).blocks[kind]?.source).toBe(
           isSent ? 'owner' : undefined,
         );
-        await toggle(kind, true);
+        await setToggle(kind, true);
         expect(context.server.getSettings()).toEqual(createSettings());
       }
     },

@@ -1,3 +1,4 @@
+import { grantNotifications, listFiredTitles } from './alerts';
 import { ruleRepository } from '@/database/ruleRepository';
 import { tariffRepository } from '@/database/tariffRepository';
 import { getAutomationStatus } from '@/domain/automation/getAutomationStatus';
@@ -66,7 +67,7 @@ export function getAutomationOptions({
       fakes.cloud.setSoc(PLANT_ID, 40);
       fakes.forecastSource.setState({ clearSkyIndex: 0 });
       fakes.tariffFeed.setState({ rates: NIGHT_BANDS });
-      fakes.notifier.setState({ permission: 'granted' });
+      grantNotifications(fakes);
       prepareFakes?.(fakes);
     },
   };
@@ -105,7 +106,7 @@ export function createAutomationDriver(context: TestContext) {
     readStatus: async () => getAutomationStatus(await readRecords()),
     getSlotAt: (time: ClockTime) =>
       findActiveSlot(getInverter().slots, toMinuteOfDay(time)),
-    listFiredTitles: () => fakes.notifier.getState().fired.map(n => n.title),
+    listFiredTitles: () => listFiredTitles(context),
     checkAt: (time: ClockTime, dayCount = 0) => {
       fakes.clock.set(getWinterTime(time, dayCount));
       return runPeriodicCheck(services);

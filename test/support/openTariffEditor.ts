@@ -1,3 +1,4 @@
+import { pressButton } from './userActions';
 import { screen } from '@testing-library/react-native';
 
 import { tariffRepository } from '@/database/tariffRepository';
@@ -5,7 +6,6 @@ import type { Band } from '@/types/tariff';
 
 import { PLANT_ID } from './builders';
 import type { TestServicesOptions } from './createTestServices';
-import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 
 interface OpenTariffOptions extends TestServicesOptions {

@@ -1,8 +1,8 @@
+import { pressButton } from './userActions';
 import type { NotificationPermission } from '@/types/notification';
 import { createFakePlant } from '@dev/fakes/cloud/plants';
 
 import type { TestContext } from './createTestServices';
-import { pressButton } from './pressButton';
 import type { RenderedApp } from './renderApp';
 import { renderApp } from './renderApp';
 

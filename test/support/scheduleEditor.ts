@@ -1,3 +1,4 @@
+import { pressButton } from './userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { State } from 'react-native-gesture-handler';
@@ -10,7 +11,6 @@ import type { FakeCloudState } from '@dev/fakes/cloud/cloudState';
 import type { FakePlant } from '@dev/fakes/cloud/plants';
 
 import { PLANT_ID } from './builders';
-import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 
 /** One point of the chart is then one minute. */

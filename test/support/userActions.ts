@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+/** Waits for the control to appear. */
 export async function pressControl(
-  role: 'radio' | 'checkbox' | 'switch',
+  role: 'button' | 'radio' | 'checkbox' | 'switch',
   name: string | RegExp,
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 /** Types each value of `textsByLabel` into the field with that label. */

@@ -1,6 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-/** Waits for the button to appear. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}

@@ -1,4 +1,3 @@
-import { pressButton } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
@@ -18,6 +17,7 @@ import {
   renderScheduleTab,
   typeInSlot,
 } from '../support/scheduleEditor';
+import { pressButton } from '../support/userActions';
 
 describe('the timeline', () => {
   it('plays one haptic tick for each step of a drag', async () => {
@@ -175,6 +175,24 @@ describe('the draft', () => {
 });
 
 describe('a stored table', () => {
+  it.each([
+    [5, '21:00', ['10:00', '13:00', '17:00', '21:00', '02:00', '07:00']],
+    [2, '00:00', ['00:00', '00:00', '00:00', '00:00', '00:00', '00:00']],
+  ])(
+    'highlights slot %i, which does not start after %s',
+    async (slotIndex, previousStart, starts) => {
+      await renderScheduleTab({
+        plant: { slots: createSlotsStartingAt(starts) },
+      });
+
+      const name = new RegExp(
+        `^Slot ${slotIndex}:.*must be after ${previousStart}`,
+        's',
+      );
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    },
+  );
+
   it('can be sorted when it is out of order', async () => {
     const starts = ['10:00', '13:00', '17:00', '21:00', '02:00', '07:00'];
     await renderScheduleTab({

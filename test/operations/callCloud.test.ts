@@ -175,6 +175,13 @@ describe('callCloud', () => {
     },
   );
 
+  it('keeps the session behind captive Wi-Fi', async () => {
+    context.server.setFault(CAPTIVE_PORTAL);
+
+    await expect(readPlants()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(await getSessionState()).toEqual(KEPT);
+  });
+
   it('keeps the session while the keychain is locked', async () => {
     context.fakes.secureStorage.setState({ isLocked: true });
 

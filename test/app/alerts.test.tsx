@@ -1,5 +1,4 @@
-import { pressButton, pressControl } from '../support/userActions';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addAlertEvents } from '@/database/alertEventRepository';
 import { getAlertSettings } from '@/operations/alerts/alertSettings';
@@ -10,6 +9,8 @@ import { DAY_MS, MINUTE_MS } from '@/utils/duration';
 import { createAlertEvent, listFiredTitles } from '../support/alerts';
 import { NOW, PLANT_ID } from '../support/builders';
 import { renderAlertsScreen } from '../support/renderAlertsScreen';
+import { runOperation } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/userActions';
 
 const TWO_EVENTS = [
   createAlertEvent({ id: 'first' }),
@@ -32,7 +33,7 @@ it('acceptance 11: SOC 18 under lowSoc 20 notifies once, and not again within 60
   const { services, fakes } = app;
   await screen.findByText('Below 20%');
   const checkWithSoc = (soc: number) =>
-    act(async () => {
+    runOperation(async () => {
       fakes.cloud.updatePlant(PLANT_ID, { reading: { soc } });
       await runPeriodicCheck(services);
     });
@@ -160,7 +161,9 @@ describe('history', () => {
 
     await pressButton('Mark all read');
 
-    await waitFor(() => expect(screen.queryByText('Mark all read')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen(),
+    );
     expect(screen.queryAllByLabelText(/^Unread/)).toEqual([]);
     expect(screen.getByText('High load at Maple Cottage')).toBeOnTheScreen();
   });

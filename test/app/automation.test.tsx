@@ -1,5 +1,4 @@
-import { pressButton } from '../support/userActions';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changePlannerSettings } from '@/operations/automation/changeAutomation';
 import { runPeriodicCheck } from '@/operations/checks/runPeriodicCheck';
@@ -16,8 +15,9 @@ import {
   prepareAutomation,
 } from '../support/automation';
 import { createLimits, createSlots, PLANT_ID } from '../support/builders';
-import { openTab, renderApp } from '../support/renderApp';
+import { openTab, renderApp, runOperation } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
+import { pressButton } from '../support/userActions';
 
 const APPLIED_STATUS = 'On · plan applied 12:00';
 
@@ -27,7 +27,7 @@ async function renderAutomation(setup: AutomationSetup = {}) {
     tab: 'Automation',
     prepare: context => prepareAutomation(context, setup),
   });
-  const runCheck = () => act(() => runPeriodicCheck(app.services));
+  const runCheck = () => runOperation(() => runPeriodicCheck(app.services));
   return { ...app, ...createAutomationDriver(app), runCheck };
 }
 
@@ -150,7 +150,9 @@ it('tells the schedule editor that automation manages the table', async () => {
 it('shows a refused plan, and applies it on a retry', async () => {
   const { services, fakes } = await renderAutomation();
   fakes.cloud.setState({ writeFault: 'refused' });
-  await act(() => changePlannerSettings(services, PLANT_ID, { targetSoc: 80 }));
+  await runOperation(() =>
+    changePlannerSettings(services, PLANT_ID, { targetSoc: 80 }),
+  );
   await screen.findByText('Inverter did not accept change');
   fakes.cloud.setState({ writeFault: 'none' });
 
@@ -174,7 +176,7 @@ it('replans when a toggle changes', async () => {
   const { services, runCheck } = await renderAutomation();
   await runCheck();
 
-  await act(() =>
+  await runOperation(() =>
     setOverride(services, PLANT_ID, { kind: 'charge', isOn: false }),
   );
 
@@ -183,14 +185,18 @@ it('replans when a toggle changes', async () => {
   ).toBeOnTheScreen();
 });
 
-it('names the setting that stops a plan', async () => {
-  const mode = { ...createFakePlant().mode, workMode: 'sellingFirst' } as const;
-  await renderAutomation({ plant: { mode } });
+it.each([
+  [{ workMode: 'sellingFirst' }, 'Work Mode is Selling First'],
+  [{ isTimerOn: false }, 'Use Timer is off'],
+] as const)(
+  'names the setting %j that stops a plan',
+  async (changes, title) => {
+    const mode = { ...createFakePlant().mode, ...changes };
+    await renderAutomation({ plant: { mode } });
 
-  expect(
-    await screen.findByText('Work Mode is Selling First'),
-  ).toBeOnTheScreen();
-});
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  },
+);
 
 it('explains why solar-aware charging starts off', async () => {
   await renderAutomation({

@@ -1,4 +1,3 @@
-import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { bundledTariffFeed } from '@/adapters/bundledTariffFeed';
@@ -6,6 +5,7 @@ import type { Band } from '@/types/tariff';
 import { toClockTime } from '@/utils/clockTime';
 
 import { openTariffEditor } from '../support/openTariffEditor';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 /** 00:30–05:30 at 9.4p, and 05:30–00:30 at 34.53p. */
 const TWO_BANDS = bundledTariffFeed.getBands('octopus-go');

@@ -13,21 +13,22 @@ function renderPlant(changes: Partial<FakePlant>) {
   });
 }
 
+/** No flow is animated, so advancing the timers runs no animation frames. */
+const IDLE_POWER = { pvW: 0, batteryW: 0, gridW: 0, loadW: 0 };
+
 describe('polling', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => {
-    focusManager.setFocused(undefined);
-    jest.useRealTimers();
-  });
+  afterEach(() => focusManager.setFocused(undefined));
 
   const advanceTimers = (durationMs: number) =>
     act(() => jest.advanceTimersByTimeAsync(durationMs));
 
   it('acceptance 3: the values and the time refresh after 30 s', async () => {
-    const { fakes } = await renderPlant({ reading: { pvW: 1000 } });
+    const { fakes } = await renderPlant({ reading: IDLE_POWER });
     await screen.findByText('Updated 14:00:00');
     await advanceTimers(10_000);
-    fakes.cloud.updatePlant(PLANT_ID, { reading: { pvW: 2345 } });
+    fakes.cloud.updatePlant(PLANT_ID, {
+      reading: { ...IDLE_POWER, pvW: 2345 },
+    });
     fakes.clock.advance(30_000);
 
     await advanceTimers(20_500);
@@ -37,7 +38,7 @@ describe('polling', () => {
   });
 
   it('makes one cloud call per poll', async () => {
-    const { fakes } = await renderApp();
+    const { fakes } = await renderPlant({ reading: IDLE_POWER });
     await advanceTimers(20_000);
     fakes.cloud.setState({ callCounts: {} });
 
@@ -47,7 +48,7 @@ describe('polling', () => {
   });
 
   it('does not poll in the background', async () => {
-    const { fakes } = await renderApp();
+    const { fakes } = await renderPlant({ reading: IDLE_POWER });
     await advanceTimers(20_000);
     fakes.cloud.setState({ callCounts: {} });
 
@@ -58,7 +59,7 @@ describe('polling', () => {
   });
 
   it('greys the cached reading when a poll times out', async () => {
-    const { fakes } = await renderApp();
+    const { fakes } = await renderPlant({ reading: IDLE_POWER });
     await screen.findByText('Updated 14:00:00');
     fakes.cloud.setState({ connectionFault: 'hang' });
 

@@ -1,4 +1,3 @@
-import { pressButton } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { accountRepository } from '@/database/accountRepository';
@@ -8,6 +7,7 @@ import { TEST_LOGIN } from '@dev/testLogins';
 
 import { PLANT_ID } from '../support/builders';
 import { findTab, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 async function submitLogin(changes = {}) {
   const { username, password } = { ...TEST_LOGIN, ...changes };

@@ -1,4 +1,3 @@
-import { pressButton } from '../support/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/utils/duration';
@@ -8,6 +7,7 @@ import { NOW } from '../support/builders';
 import { renderAlertsScreen } from '../support/renderAlertsScreen';
 import { renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
+import { pressButton } from '../support/userActions';
 
 const PROMPT_TITLE = 'Notifications are off';
 
@@ -24,7 +24,9 @@ it('asks from the inline prompt, which then goes', async () => {
 
   await pressButton(/Allow notifications/);
 
-  await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen(),
+  );
 });
 
 it('asks when the owner saves a threshold', async () => {
@@ -65,7 +67,9 @@ it('notices on return that permission was granted in the system settings', async
   fakes.notifier.setState({ permission: 'granted' });
   await returnToForeground();
 
-  await waitFor(() => expect(screen.queryByText(PROMPT_TITLE)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen(),
+  );
 });
 
 it('asks a free owner at the first toggle-off, and schedules its reminder', async () => {

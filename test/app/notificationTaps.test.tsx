@@ -1,10 +1,10 @@
-import { pressButton } from '../support/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import type { NotificationTarget } from '@/types/notification';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import { findTab, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const OTHER_PLANT_TARGET: NotificationTarget = {
   plantId: PLANT_IDS.parallel,

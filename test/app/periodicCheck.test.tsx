@@ -4,7 +4,7 @@ import { lastCheckRepository } from '@/database/lastCheckRepository';
 import { MINUTE_MS } from '@/utils/duration';
 
 import { NOW } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { renderApp, runOperation } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
 
 async function renderCheckedApp() {
@@ -15,7 +15,9 @@ async function renderCheckedApp() {
     );
   await waitForCheckAt(NOW);
   // Lets the rest of the first check finish.
-  await act(() => services.runExclusive('periodicCheck', async () => {}));
+  await runOperation(() =>
+    services.runExclusive('periodicCheck', async () => {}),
+  );
   return { fakes, waitForCheckAt };
 }
 

@@ -1,8 +1,8 @@
-import { pressButton } from '../support/userActions';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createSteadyAdapters, storeFlatTariff } from '../support/history';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 async function renderReports(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp({

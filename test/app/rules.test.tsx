@@ -1,4 +1,3 @@
-import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createRule } from '@/components/rules/ruleTemplates';
@@ -8,7 +7,8 @@ import { refreshControls } from '@/operations/control/refreshControls';
 import type { Rule } from '@/types/rule';
 
 import { createLimits, PLANT_ID } from '../support/builders';
-import { findTab, renderApp } from '../support/renderApp';
+import { findTab, renderApp, runOperation } from '../support/renderApp';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const CHARGE = 'Every day 16:00–19:00: charge from grid to 100%';
 const HOLD = 'Every day 16:00–19:00: block discharge';
@@ -111,12 +111,11 @@ describe('the rule list', () => {
   it('shows the automation notice only while the master switch is off', async () => {
     const { services } = await openRules(TWO_RULES);
 
-    const starting = startAutomation(services, PLANT_ID);
+    await runOperation(() => startAutomation(services, PLANT_ID));
 
     await waitFor(() =>
-      expect(screen.queryByText('Automation is off')).toBeNull(),
+      expect(screen.queryByText('Automation is off')).not.toBeOnTheScreen(),
     );
-    await act(() => starting);
   });
 
   it('opens the Automation tab from the notice', async () => {
@@ -214,7 +213,7 @@ describe('the rule editor', () => {
     fakes.cloud.updatePlant(PLANT_ID, {
       limits: createLimits({ supportsSell: false }),
     });
-    await act(() => refreshControls(services, PLANT_ID));
+    await runOperation(() => refreshControls(services, PLANT_ID));
 
     await pressControl('radio', /Allow export/);
     await fillFields({ Above: '40' });

@@ -1,5 +1,4 @@
-import { pressButton } from '../support/userActions';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createControlState, PLANT_ID } from '../support/builders';
 import { openTab } from '../support/renderApp';
@@ -9,6 +8,7 @@ import {
   renderScheduleTab,
   typeInSlot,
 } from '../support/scheduleEditor';
+import { pressButton } from '../support/userActions';
 
 const TIMER_OFF = { mode: { ...createControlState().mode, isTimerOn: false } };
 
@@ -101,7 +101,12 @@ it('disables Save while offline', async () => {
 
   act(() => fakes.network.setOnline(false));
 
-  await waitFor(async () => expect(await findSaveButton()).toBeDisabled());
+  expect(
+    await screen.findByRole('button', {
+      name: 'Save to inverter',
+      disabled: true,
+    }),
+  ).toBeOnTheScreen();
 });
 
 it('becomes view-only when the cloud denies the write', async () => {

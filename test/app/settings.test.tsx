@@ -1,4 +1,3 @@
-import { pressButton, pressControl } from '../support/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { correctionRepository } from '@/database/correctionRepository';
@@ -7,6 +6,7 @@ import { setOverride } from '@/operations/control/setOverride';
 
 import { PLANT_ID } from '../support/builders';
 import { openTab, renderApp } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/userActions';
 
 it('shows power in the chosen unit', async () => {
   await renderApp({

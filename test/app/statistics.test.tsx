@@ -1,4 +1,3 @@
-import { pressButton, pressControl } from '../support/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   fireGestureHandler,
@@ -7,6 +6,7 @@ import {
 
 import { createSteadyAdapters } from '../support/history';
 import { renderApp } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/userActions';
 
 function renderStatistics(options?: Parameters<typeof renderApp>[0]) {
   return renderApp({

@@ -1,9 +1,9 @@
-import { fillFields, pressControl, pressButton } from '../support/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import { bundledTariffFeed } from '@/adapters/bundledTariffFeed';
 
 import { openTariffEditor } from '../support/openTariffEditor';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const LOGIN = { 'Account number': 'a-1234abcd', 'API key': 'sk_test_sunslot' };
 

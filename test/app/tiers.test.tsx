@@ -1,4 +1,3 @@
-import { pressButton } from '../support/userActions';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addAlertEvents } from '@/database/alertEventRepository';
@@ -8,6 +7,7 @@ import { createAlertEvent, grantNotifications } from '../support/alerts';
 import type { TestContext } from '../support/createTestServices';
 import { findTab, openTab, renderApp } from '../support/renderApp';
 import { returnToForeground } from '../support/returnToForeground';
+import { pressButton } from '../support/userActions';
 
 /** Makes the cached entitlement the slowest read of the launch. */
 function delayEntitlementRead({ services }: TestContext) {
@@ -47,7 +47,9 @@ describe('the ad', () => {
     fakes.billing.setPro(true);
     await returnToForeground();
 
-    await waitFor(() => expect(screen.queryByTestId('ad-slot')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByTestId('ad-slot')).not.toBeOnTheScreen(),
+    );
   });
 
   it('returns when Pro ends', async () => {

@@ -1,4 +1,3 @@
-import { pressButton } from '../support/userActions';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reviewRepository } from '@/database/reviewRepository';
@@ -8,6 +7,7 @@ import type { PurchaseOutcome } from '@dev/fakes/fakeBilling';
 import { NOW } from '../support/builders';
 import type { RenderedApp } from '../support/renderApp';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 function renderUpgradeSheet(outcome: PurchaseOutcome = 'succeed') {
   return renderApp({
@@ -65,11 +65,6 @@ describe('while a purchase is pending', () => {
     app = await renderUpgradeSheet('hang');
     await pressButton('Upgrade to Pro');
   });
-
-  // React Query keeps a timer for a pending mutation, so Jest would not exit.
-  afterEach(() =>
-    act(async () => app.fakes.billing.setState({ outcome: 'succeed' })),
-  );
 
   it('blocks a second request', async () => {
     expect(

@@ -1,4 +1,3 @@
-import { pressControl } from '../support/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { accountRepository } from '@/database/accountRepository';
@@ -6,6 +5,7 @@ import { updatePreferences } from '@/slices/preferences';
 import { PLANT_IDS } from '@dev/fakes/cloud/plants';
 
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 function waitForWidgetData(fakes, expected) {
   return waitFor(() =>

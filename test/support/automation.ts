@@ -1,4 +1,3 @@
-import { grantNotifications, listFiredTitles } from './alerts';
 import { ruleRepository } from '@/database/ruleRepository';
 import { tariffRepository } from '@/database/tariffRepository';
 import { getAutomationStatus } from '@/domain/automation/getAutomationStatus';
@@ -16,6 +15,7 @@ import { createFakePlant } from '@dev/fakes/cloud/plants';
 import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
 import { TEST_SUPPLIER_ACCOUNT } from '@dev/testLogins';
 
+import { grantNotifications, listFiredTitles } from './alerts';
 import { PLANT_ID } from './builders';
 import type { TestContext } from './createTestServices';
 import { createTestServices } from './createTestServices';

@@ -1,4 +1,3 @@
-import { pressButton } from './userActions';
 import { screen } from '@testing-library/react-native';
 
 import { tariffRepository } from '@/database/tariffRepository';
@@ -7,6 +6,7 @@ import type { Band } from '@/types/tariff';
 import { PLANT_ID } from './builders';
 import type { TestServicesOptions } from './createTestServices';
 import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 interface OpenTariffOptions extends TestServicesOptions {
   /** The bands of a stored custom tariff. */

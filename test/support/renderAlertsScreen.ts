@@ -1,10 +1,10 @@
-import { pressButton } from './userActions';
 import type { NotificationPermission } from '@/types/notification';
 import { createFakePlant } from '@dev/fakes/cloud/plants';
 
 import type { TestContext } from './createTestServices';
 import type { RenderedApp } from './renderApp';
 import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 interface AlertsScreenOptions {
   permission?: NotificationPermission;

@@ -15,16 +15,19 @@ import { EmptyAdSlot } from '@dev/fakes/EmptyAdSlot';
 
 import type { TestContext, TestServicesOptions } from './createTestServices';
 import { createTestServices } from './createTestServices';
+import { runWithTimers } from './runWithTimers';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-// The first render of a screen loads its modules, which can take seconds.
+// In fake time, and longer than the delay of the first periodic check.
 configure({ asyncUtilTimeout: 15_000 });
 // React Query notifies on a timer, which can fire between a test's steps.
 notifyManager.setNotifyFunction(notify => act(notify));
+
+afterEach(() => jest.useRealTimers());
 
 interface RenderAppOptions extends TestServicesOptions {
   /** The bottom tab to open. */
@@ -36,6 +39,13 @@ interface RenderAppOptions extends TestServicesOptions {
 export interface RenderedApp extends TestContext {
   /** Unmounts the app, and renders it again as a new process. */
   restartApp(tab?: string): Promise<RenderedApp>;
+}
+
+/** Runs an operation that may wait on timers, as the rendered app would. */
+export async function runOperation(
+  operation: () => Promise<unknown>,
+): Promise<void> {
+  await act(() => runWithTimers(operation()));
 }
 
 export function findTab(name: string, state: { selected?: boolean } = {}) {
@@ -79,6 +89,10 @@ async function mountApp(
   };
 }
 
+/**
+ * Renders under fake timers, which advance only while a test waits. So no timer
+ * fires outside `act`, and no result depends on the speed of the machine.
+ */
 export async function renderApp({
   tab,
   prepare,
@@ -86,5 +100,6 @@ export async function renderApp({
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   const context = await createTestServices(options);
   await prepare?.(context);
+  jest.useFakeTimers();
   return mountApp(context, tab);
 }

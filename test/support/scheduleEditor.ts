@@ -1,4 +1,3 @@
-import { pressButton } from './userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { State } from 'react-native-gesture-handler';
@@ -12,6 +11,7 @@ import type { FakePlant } from '@dev/fakes/cloud/plants';
 
 import { PLANT_ID } from './builders';
 import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 /** One point of the chart is then one minute. */
 const CHART_WIDTH = 1440;

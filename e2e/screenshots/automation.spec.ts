@@ -222,5 +222,7 @@ test('old plan', async ({ app, page }) => {
     fakes.network.setOnline(false);
     fakes.clock.advance(2 * 86_400_000);
   });
+  // `useNow` reads the clock every 15 s, which is `expect`'s timeout.
+  await page.getByText('The last plan').waitFor();
   await capture(page, 'old-plan', 'The last plan', true);
 });

@@ -15,7 +15,7 @@ import type { PlanningBlocker } from '@/types/automation';
 import type { AutomationProps } from './AutomationProps';
 
 const BLOCKER_ICONS: Record<PlanningBlocker, IconName> = {
-  unsupported: 'calendar-remove-outline',
+  unsupported: 'clock-remove-outline',
   independent: 'call-split',
   detailsMissing: 'battery-unknown',
   noReading: 'access-point-off',

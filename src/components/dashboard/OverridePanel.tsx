@@ -50,7 +50,11 @@ export function OverridePanel({
         <Notice
           key={kind}
           icon={OVERRIDE_ICONS[kind]}
-          message={t(`dashboard.overrides.effects.${kind}`)}
+          message={t(
+            controls?.blocks[kind]?.source === 'rule'
+              ? 'dashboard.overrides.effects.exportRule'
+              : `dashboard.overrides.effects.${kind}`,
+          )}
         />
       ))}
     </>

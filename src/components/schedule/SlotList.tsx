@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Chevron } from '@/components/ui/Chevron';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,6 +10,7 @@ import { Tag } from '@/components/ui/Tag';
 import { findActiveSlot, getSlotEnd } from '@/domain/schedule/slots';
 import type { ScheduleFault } from '@/domain/schedule/validateSchedule';
 import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/metrics';
 import type { ScheduleLimits, ScheduleSlot } from '@/types/schedule';
 
 import { describeFault } from './describeFault';
@@ -72,9 +75,13 @@ export function SlotList({
         icon={hasFault ? 'alert-circle-outline' : icon}
         iconColor={hasFault ? 'error' : color}
         onPress={isReadOnly ? undefined : () => onOpenSlot(slot)}
-        titleAccessory={
-          slot === activeSlot &&
-          !hasFault && <Tag label={t('schedule.timeline.now')} />
+        trailing={
+          <View style={styles.trailing}>
+            {slot === activeSlot && !hasFault && (
+              <Tag label={t('schedule.timeline.now')} />
+            )}
+            {!isReadOnly && <Chevron />}
+          </View>
         }
       />
     );
@@ -91,3 +98,7 @@ export function SlotList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING },
+});

@@ -54,7 +54,9 @@ export function ListRow({
           >
             {title}
           </Text>
-          {titleAccessory}
+          {titleAccessory && (
+            <View style={styles.accessory}>{titleAccessory}</View>
+          )}
         </View>
         {description ? (
           <Text variant="caption" color={descriptionColor}>
@@ -94,5 +96,6 @@ const styles = StyleSheet.create({
     gap: 1.5 * SPACING,
   },
   text: { flex: 1 },
+  accessory: { marginBottom: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING },
 });

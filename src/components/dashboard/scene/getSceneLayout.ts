@@ -12,7 +12,7 @@ const RESERVED_HEIGHT = 251;
 
 /** The house gets padding only from space that the summary card leaves over. */
 const SUMMARY_HEIGHT = 124;
-const MAX_PADDING = 32;
+const MAX_PADDING = 48;
 
 const MIN_SCALE = 0.62;
 const MAX_SCALE = 1.15;

@@ -63,7 +63,7 @@ export function TabBar({
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               style={[styles.label, isSelected && styles.selectedLabel]}
             >
               {t(`common.tabs.${name}`)}

@@ -77,7 +77,7 @@ describe('settings', () => {
     await typeThreshold(/Below 20%/, 'Battery level', '95');
 
     expect(
-      screen.getByText('Battery level must be between 5 and 90.'),
+      screen.getByText('Battery level must be between 5% and 90%.'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });

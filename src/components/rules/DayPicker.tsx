@@ -81,6 +81,7 @@ export function DayPicker({
                 <Text
                   variant="label"
                   align="center"
+                  maxFontSizeMultiplier={1.2}
                   color={isSelected ? 'primary' : 'onSurfaceVariant'}
                 >
                   {t(`rules.days.${group.name}`)}

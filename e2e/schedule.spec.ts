@@ -1,5 +1,6 @@
 import { TEST_LOGIN } from '@dev/testLogins';
 
+import { countReactCommits } from './support/countReactCommits';
 import { expect, test } from './support/fixtures';
 import {
   dragHandleTo,
@@ -7,23 +8,6 @@ import {
   holdHandleAt,
   pressSave,
 } from './support/schedule';
-
-declare global {
-  var reactCommitCount: number;
-}
-
-/** Runs in the page, and counts commits through React's DevTools hook. */
-function countReactCommits(): void {
-  globalThis.reactCommitCount = 0;
-  Object.assign(globalThis, {
-    __REACT_DEVTOOLS_GLOBAL_HOOK__: {
-      supportsFiber: true,
-      renderers: new Map(),
-      inject: () => 1,
-      onCommitFiberRoot: () => (globalThis.reactCommitCount += 1),
-    },
-  });
-}
 
 test('an owner links, picks a plant, flips a toggle, drags a start and saves', async ({
   app,

@@ -1,40 +1,19 @@
-import type { MD3Theme } from 'react-native-paper';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-} from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import type { Palette } from './palette';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
-import { FONTS } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Palette };
-
-function createTheme(base: MD3Theme, palette: Palette): AppTheme {
-  return {
-    ...base,
-    fonts: configureFonts({
-      config: {
-        fontFamily: FONTS.regular,
-        fontWeight: '400',
-        letterSpacing: 0,
-      },
-    }),
-    colors: {
-      ...base.colors,
-      ...palette,
-      secondaryContainer: palette.primaryContainer,
-      onSecondaryContainer: palette.onPrimaryContainer,
-      surfaceDisabled: palette.surfaceVariant,
-      onSurfaceDisabled: palette.onSurfaceVariant,
-    },
-  };
+/**
+ * The palettes use Material 3's colour names. They do not extend `MD3LightTheme`
+ * or `MD3DarkTheme`, because importing either puts all of Paper in the bundle.
+ */
+export interface AppTheme {
+  dark: boolean;
+  colors: Palette;
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME: AppTheme = { dark: false, colors: LIGHT_PALETTE };
+export const DARK_THEME: AppTheme = { dark: true, colors: DARK_PALETTE };
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

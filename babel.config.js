@@ -1,0 +1,8 @@
+module.exports = api => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves Paper's unused components out of the bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ListSkeleton } from '@/components/ui/CardSkeletons';
 
 /** Stands in for a stacked screen while its stored record is read. */
 export function LoadingScreen({ title }: { title: string }): ReactElement {

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/CardSkeletons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { groupEventsByDay } from '@/domain/alerts/groupEventsByDay';
 import { useAlertEvents } from '@/hooks/useAlertEvents';

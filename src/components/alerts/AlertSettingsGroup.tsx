@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AlertThreshold } from '@/domain/alerts/alertSettings';
 import { useAlertSettings } from '@/hooks/useAlertSettings';

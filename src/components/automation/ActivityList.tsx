@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { activityRepository } from '@/database/activityRepository';
 import { useNow } from '@/hooks/useNow';
 import { usePlant } from '@/hooks/usePlant';

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
-import { ListSkeleton } from '@/components/ui/CardSkeletons';
 import { MONTHS_PER_PAGE } from '@/domain/reports/reportMonths';
 import { useReportPage } from '@/hooks/useReportPage';
 import { useToday } from '@/hooks/useToday';

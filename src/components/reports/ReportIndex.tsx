@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { SyncNotice } from '@/components/SyncNotice';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { Text } from '@/components/ui/Text';
 import { MONTHS_PER_PAGE } from '@/domain/reports/reportMonths';
 import { toCalendarMonth } from '@/domain/statistics/calendar';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ScheduleEditor } from '@/components/schedule/ScheduleEditor';
 import { ScheduleHeader } from '@/components/schedule/ScheduleHeader';
+import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { ChartSkeleton, ListSkeleton } from '@/components/ui/CardSkeletons';
 import { scheduleDraftRepository } from '@/database/scheduleDraftRepository';
 import { useControls } from '@/hooks/useControls';
 import { usePlantRecord } from '@/hooks/useRecord';

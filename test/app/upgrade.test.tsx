@@ -66,6 +66,11 @@ describe('while a purchase is pending', () => {
     await pressButton('Upgrade to Pro');
   });
 
+  // React Query keeps a timer for a pending mutation, so Jest would not exit.
+  afterEach(() =>
+    act(async () => app.fakes.billing.setState({ outcome: 'succeed' })),
+  );
+
   it('blocks a second request', async () => {
     expect(
       await screen.findByRole('button', { name: 'Waiting for the store…' }),

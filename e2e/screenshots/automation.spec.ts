@@ -137,6 +137,7 @@ test('failed, and the activity log', async ({ app, page }) => {
   await page.getByRole('switch', { name: /^Solar-aware/ }).click();
   await capture(page, 'failed', 'Inverter did not accept change', true);
   await page.getByRole('button', { name: /^Activity/ }).click();
+  await expect(page.getByText(/isn’t on your inverter yet/)).toBeHidden();
   await capture(page, 'activity', 'Refused');
   await page.getByRole('button', { name: /Automation started/ }).click();
   await capture(page, 'activity-table', /Sell down to/);

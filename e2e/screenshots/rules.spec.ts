@@ -26,6 +26,7 @@ const rules = createRules([
 
 test('rule list', async ({ app, page }) => {
   await openSetting(app, page, 'Rules', { rules });
+  await expect(page.getByText('Automation is off')).toBeVisible();
   await captureScreen(page, 'rules-list', { isTall: true });
 
   await pressButton(page, /^Options for .*sell/);

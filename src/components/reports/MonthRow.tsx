@@ -56,8 +56,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING,
-    paddingHorizontal: GUTTER,
+    gap: SPACING - 2,
+    paddingLeft: GUTTER,
+    paddingRight: 1.5 * SPACING,
     paddingVertical: SPACING + 2,
   },
   text: { flex: 1, gap: 2 },

@@ -11,7 +11,7 @@ interface ActionStyle {
   color: ColorName;
 }
 
-export interface SlotDescription extends ActionStyle {
+interface SlotDescription extends ActionStyle {
   action: PlanAction;
   /** For example, "Charge from grid to 80%". */
   title: string;

@@ -11,7 +11,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'danger';
+type ButtonVariant = 'filled' | 'tonal' | 'outlined' | 'text' | 'danger';
 
 interface ButtonProps {
   label: string;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { RadioRow } from '@/components/ui/RadioRow';
+import { hasInverters } from '@/domain/plant/hasInverters';
 import { usePlant } from '@/hooks/usePlant';
 import { usePlants } from '@/hooks/usePlants';
 import { usePreference } from '@/hooks/usePreference';
@@ -25,18 +26,19 @@ export function WidgetPlantChoice(): ReactElement {
         isSelected={!plants.some(({ id }) => id === widgetPlantId)}
         onPress={() => updatePreferences({ widgetPlantId: null })}
       />
-      {plants.map(({ id, name, inverterSerials }) => {
-        const hasInverters = inverterSerials.length > 0;
+      {plants.map(plant => {
+        const { id, name } = plant;
+        const isSelectable = hasInverters(plant);
         return (
           <RadioRow
             key={id}
             icon={
-              hasInverters ? 'solar-power-variant' : 'power-plug-off-outline'
+              isSelectable ? 'solar-power-variant' : 'power-plug-off-outline'
             }
             iconColor="solar"
             title={name}
-            description={hasInverters ? undefined : t('errors.noInverters')}
-            isDisabled={!hasInverters}
+            description={isSelectable ? undefined : t('errors.noInverters')}
+            isDisabled={!isSelectable}
             isSelected={id === widgetPlantId}
             onPress={() => updatePreferences({ widgetPlantId: id })}
           />

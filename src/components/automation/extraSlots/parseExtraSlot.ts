@@ -17,7 +17,7 @@ type Field = ExtraSlotIssue['field'];
 
 export type ExtraSlotTexts = Record<keyof ExtraSlotEntry, string>;
 
-export interface ParsedExtraSlot {
+interface ParsedExtraSlot {
   /** Present when there are no errors. */
   entry?: ExtraSlotEntry;
   errors: Partial<Record<Field, string>>;

@@ -7,7 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { GUTTER, SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 
-export interface FlowNodeProps {
+interface FlowNodeProps {
   label: string;
   color: ColorName;
   /** Absent when there is no reading. */

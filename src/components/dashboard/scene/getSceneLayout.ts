@@ -17,7 +17,7 @@ const MAX_PADDING = 48;
 const MIN_SCALE = 0.62;
 const MAX_SCALE = 1.15;
 
-export interface SceneLayout {
+interface SceneLayout {
   height: number;
   /** Maps the drawing's coordinates to the scene's. */
   transform: string;

@@ -39,10 +39,10 @@ export function BoundaryHandle({
 }: BoundaryHandleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { position, startMinutes, chartWidth, onSelect, onMove } = drag;
+  const { arrayIndex, startMinutes, chartWidth, onSelect, onMove } = drag;
   const gesture = useBoundaryDrag(drag).withTestId(`slot-${slot.index}-drag`);
   const layout = useDerivedValue(() =>
-    getHandleLayout(startMinutes.get(), position, chartWidth),
+    getHandleLayout(startMinutes.get(), arrayIndex, chartWidth),
   );
   const targetSpan = useAnimatedStyle(() => ({
     left: layout.get().targetLeft,

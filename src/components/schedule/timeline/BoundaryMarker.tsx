@@ -18,7 +18,7 @@ import { toChartX } from './geometry';
 
 interface BoundaryMarkerProps {
   start: ClockTime;
-  position: number;
+  arrayIndex: number;
   startMinutes: SharedValue<number[]>;
   chartWidth: number;
 }
@@ -34,16 +34,16 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 /** The selected boundary's line and time, which follow a drag. */
 export function BoundaryMarker({
   start,
-  position,
+  arrayIndex,
   startMinutes,
   chartWidth,
 }: BoundaryMarkerProps): ReactElement {
   const styles = useStyles();
   const lineOffset = useAnimatedStyle(() => ({
-    left: toChartX(startMinutes.get()[position] ?? 0, chartWidth) - 1,
+    left: toChartX(startMinutes.get()[arrayIndex] ?? 0, chartWidth) - 1,
   }));
   const bubbleOffset = useAnimatedStyle(() => {
-    const x = toChartX(startMinutes.get()[position] ?? 0, chartWidth);
+    const x = toChartX(startMinutes.get()[arrayIndex] ?? 0, chartWidth);
     const overhang = 1.5 * SPACING;
     return {
       left: clamp(
@@ -54,7 +54,7 @@ export function BoundaryMarker({
     };
   });
   const time = useAnimatedProps<TextInputProps & { text: string }>(() => ({
-    text: toClockTime(startMinutes.get()[position] ?? 0),
+    text: toClockTime(startMinutes.get()[arrayIndex] ?? 0),
   }));
 
   return (

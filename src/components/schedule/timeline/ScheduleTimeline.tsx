@@ -72,7 +72,7 @@ export function ScheduleTimeline({
               key={index}
               {...chart}
               slot={slot}
-              position={index - 1}
+              arrayIndex={index - 1}
               hasFault={listFaults(slot).length > 0}
               onPress={isReadOnly ? undefined : () => onOpenSlot(slot)}
             />
@@ -83,18 +83,18 @@ export function ScheduleTimeline({
             key={selectedSlot.index}
             {...chart}
             start={selectedSlot.start}
-            position={orderedSlots.indexOf(selectedSlot)}
+            arrayIndex={orderedSlots.indexOf(selectedSlot)}
           />
         )}
       </View>
       {!isReadOnly && (
         <View style={styles.handles}>
-          {orderedSlots.map((slot, position) => (
+          {orderedSlots.map((slot, arrayIndex) => (
             <BoundaryHandle
               key={slot.index}
               {...chart}
               slot={slot}
-              position={position}
+              arrayIndex={arrayIndex}
               isSelected={slot === selectedSlot}
               hasFault={listFaults(slot).some(({ field }) => field === 'start')}
               onSelect={() => setSelectedIndex(slot.index)}

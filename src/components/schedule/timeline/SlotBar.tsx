@@ -16,7 +16,7 @@ import { CHART_HEIGHT, LABEL_HEIGHT, toBarHeight, toChartX } from './geometry';
 interface SlotBarProps {
   slot: ScheduleSlot;
   /** The bar begins at this entry of `startMinutes`, or at midnight for -1. */
-  position: number;
+  arrayIndex: number;
   startMinutes: SharedValue<number[]>;
   chartWidth: number;
   hasFault: boolean;
@@ -31,7 +31,7 @@ const LABEL_WIDTH_PER_CHARACTER = 9.5;
 /** Screen readers skip it, because the slot's row says and does the same. */
 export function SlotBar({
   slot,
-  position,
+  arrayIndex,
   startMinutes,
   chartWidth,
   hasFault,
@@ -44,9 +44,9 @@ export function SlotBar({
 
   const getSpan = (minutes: number[]): { left: number; width: number } => {
     'worklet';
-    const left = toChartX(minutes[position] ?? 0, chartWidth);
+    const left = toChartX(minutes[arrayIndex] ?? 0, chartWidth);
     const right = toChartX(
-      minutes[position + 1] ?? MINUTES_PER_DAY,
+      minutes[arrayIndex + 1] ?? MINUTES_PER_DAY,
       chartWidth,
     );
     const gap = Math.min(BAR_GAP, (right - left) / 2);

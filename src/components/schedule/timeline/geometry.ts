@@ -9,7 +9,7 @@ export const LABEL_HEIGHT = 20;
 /** The least distance between the centres of two handles. */
 const HANDLE_SPACING = 30;
 
-export interface HandleLayout {
+interface HandleLayout {
   /** Where the slot starts on the chart. */
   boundaryX: number;
   /** The handle's centre, moved aside when its neighbours leave no room. */
@@ -32,8 +32,8 @@ export function toChartX(minuteOfDay: number, chartWidth: number): number {
 function spreadHandles(boundaryXs: number[], chartWidth: number): number[] {
   'worklet';
   let previousX = -Infinity;
-  return boundaryXs.map((boundaryX, position) => {
-    const followerCount = boundaryXs.length - 1 - position;
+  return boundaryXs.map((boundaryX, arrayIndex) => {
+    const followerCount = boundaryXs.length - 1 - arrayIndex;
     previousX = Math.min(
       Math.max(boundaryX, previousX + HANDLE_SPACING),
       chartWidth - followerCount * HANDLE_SPACING,
@@ -44,20 +44,20 @@ function spreadHandles(boundaryXs: number[], chartWidth: number): number[] {
 
 export function getHandleLayout(
   startMinutes: number[],
-  position: number,
+  arrayIndex: number,
   chartWidth: number,
 ): HandleLayout {
   'worklet';
   const boundaryXs = startMinutes.map(minute => toChartX(minute, chartWidth));
   const handleXs = spreadHandles(boundaryXs, chartWidth);
-  const handleX = handleXs[position] ?? 0;
+  const handleX = handleXs[arrayIndex] ?? 0;
   const getReach = (neighbourX = Infinity): number =>
     Math.min(MIN_TARGET_SIZE, Math.abs(neighbourX - handleX)) / 2;
-  const leftReach = getReach(handleXs[position - 1]);
+  const leftReach = getReach(handleXs[arrayIndex - 1]);
   return {
-    boundaryX: boundaryXs[position] ?? 0,
+    boundaryX: boundaryXs[arrayIndex] ?? 0,
     handleX,
     targetLeft: handleX - leftReach,
-    targetWidth: leftReach + getReach(handleXs[position + 1]),
+    targetWidth: leftReach + getReach(handleXs[arrayIndex + 1]),
   };
 }

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { MINUTES_PER_DAY } from '@/utils/clockTime';
 
 export interface BoundaryDrag {
-  position: number;
+  arrayIndex: number;
   /** Ascending. A drag changes it on the UI thread, with no React render. */
   startMinutes: SharedValue<number[]>;
   chartWidth: number;
@@ -23,7 +23,7 @@ const SCROLL_THRESHOLD = 12;
 const DRAG_THRESHOLD = 2;
 
 export function useBoundaryDrag({
-  position,
+  arrayIndex,
   startMinutes,
   chartWidth,
   onSelect,
@@ -34,14 +34,14 @@ export function useBoundaryDrag({
 
   const getStartMinute = (): number => {
     'worklet';
-    return startMinutes.get()[position] ?? 0;
+    return startMinutes.get()[arrayIndex] ?? 0;
   };
   const setStartMinute = (minute: number): void => {
     'worklet';
     startMinutes.set(
       startMinutes
         .get()
-        .map((other, index) => (index === position ? minute : other)),
+        .map((other, index) => (index === arrayIndex ? minute : other)),
     );
   };
 
@@ -57,7 +57,7 @@ export function useBoundaryDrag({
       'worklet';
       const minute = snapStartMinute(
         startMinutes.get(),
-        position,
+        arrayIndex,
         originMinute.get() + (translationX / chartWidth) * MINUTES_PER_DAY,
       );
       if (minute !== getStartMinute()) {

@@ -1,6 +1,7 @@
 import { notifyManager } from '@tanstack/react-query';
 import {
   act,
+  cleanup,
   configure,
   fireEvent,
   render,
@@ -27,7 +28,11 @@ configure({ asyncUtilTimeout: 15_000 });
 // React Query notifies on a timer, which can fire between a test's steps.
 notifyManager.setNotifyFunction(notify => act(notify));
 
-afterEach(() => jest.useRealTimers());
+// Unmounting starts timers, which must not be real ones that outlive the test.
+afterEach(() => {
+  cleanup();
+  jest.useRealTimers();
+});
 
 interface RenderAppOptions extends TestServicesOptions {
   /** The bottom tab to open. */

@@ -18,7 +18,7 @@ import { createQueryClient } from '@/utils/createQueryClient';
 import { AppShell } from '@/views/AppShell';
 import { StartFailureScreen } from '@/views/StartFailureScreen';
 
-export interface AppProps extends EntryComponents {
+interface AppProps extends EntryComponents {
   servicesPromise: Promise<AppServices>;
   /** Called when the first screen is on show. */
   onReady?: () => void;
